@@ -16,7 +16,11 @@ export function EmptyWidget({ isRoutineDeleted, theme }) {
       : 'Add this widget again to pick one.';
 
   return (
-    <FlexWidget clickAction="OPEN_APP" accessibilityLabel={`${title}. ${hint}`} style={styles.frame}>
+    <FlexWidget
+      clickAction="OPEN_APP"
+      accessibilityLabel={`${title}. ${hint}`}
+      style={styles.frame}
+    >
       <TextWidget text={title} maxLines={3} truncate="END" style={styles.title} />
       <TextWidget text={hint} maxLines={3} truncate="END" style={styles.hint} />
     </FlexWidget>
