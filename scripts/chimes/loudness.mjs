@@ -5,7 +5,7 @@ import { SAMPLE_RATE_HZ } from './wav.mjs';
 const WINDOW_SAMPLE_COUNT = 0.4 * SAMPLE_RATE_HZ;
 const LOUDNESS_OFFSET_DB = -0.691;
 const HIGH_SHELF = { frequencyHz: 1681.97, quality: 0.7072, gainDb: 4 };
-const HIGH_PASS = { frequencyHz: 38.135, quality: 0.5003 };
+const HIGH_PASS = { frequencyHz: 38.135, quality: 0.5003, gain: 1.005 };
 
 /** Returns the bilinear transform of a second-order filter with the given gain in each band. */
 function createBiquad({ frequencyHz, quality }, { lowGain, bandGain, highGain }) {
@@ -34,7 +34,7 @@ function applyBiquad(samples, { b0, b1, b2, a1, a2 }) {
 function applyKWeighting(samples) {
   const highGain = 10 ** (HIGH_SHELF.gainDb / 20);
   const shelf = createBiquad(HIGH_SHELF, { lowGain: 1, bandGain: Math.sqrt(highGain), highGain });
-  const highPass = createBiquad(HIGH_PASS, { lowGain: 0, bandGain: 0, highGain: 1 });
+  const highPass = createBiquad(HIGH_PASS, { lowGain: 0, bandGain: 0, highGain: HIGH_PASS.gain });
   return applyBiquad(applyBiquad(samples, shelf), highPass);
 }
 
