@@ -22,9 +22,3 @@ export async function bundleSource(entryUrl, format) {
   });
   return outputFiles[0].text;
 }
-
-/** Imports a module of the app. Node cannot load it directly, because the package is CommonJS. */
-export async function importSource(entryUrl) {
-  const code = await bundleSource(entryUrl, 'esm');
-  return import(`data:text/javascript,${encodeURIComponent(code)}`);
-}

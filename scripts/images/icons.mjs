@@ -3,46 +3,53 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { MATERIAL_IDS, PALETTES } from './palettes.mjs';
+import { DEFAULT_APP_ICON_ID, MATERIAL_IDS, PALETTES } from './appSource.mjs';
+import {
+  CANVAS_SIZE,
+  drawIcon,
+  drawRoundedSquareIcon,
+  drawRoundIcon,
+  drawSilhouette,
+} from './iconArtwork.mjs';
 
-const TIDE = 'M0 300H220C380 300 300 500 460 500H540C700 500 620 700 780 700H1024V1024H0Z';
+// Android's safe zone is a circle of 66 dp on a canvas of 108 dp.
+const ADAPTIVE_SCALE = 60 / 108;
+// A status bar icon is 22 dp on a canvas of 24 dp.
+const NOTIFICATION_SCALE = 22 / 24;
+// Android masks the splash icon to a circle of two thirds of its canvas.
+const SPLASH_SCALE = 2 / 3;
 
-function drawIcon(materialId) {
-  const stops = PALETTES.light[materialId].gradient.map(
-    (color, index) => `<stop offset="${index / 2}" stop-color="${color}"/>`,
-  );
-  return `<linearGradient id="body" x2="0" y2="1">${stops.join('')}</linearGradient>
-    <rect width="1024" height="1024" fill="${PALETTES.dark[materialId].background}"/>
-    <path d="${TIDE}" fill="url(#body)"/>`;
-}
+const PREVIEW_SIZE = 192;
+const NOTIFICATION_SIZE = 96;
+const LOGO_SIZE = 256;
 
-function clipToCircle(content, scale) {
-  return `<clipPath id="circle"><circle cx="512" cy="512" r="512"/></clipPath>
-    <g transform="translate(512 512) scale(${scale}) translate(-512 -512)" clip-path="url(#circle)">${content}</g>`;
-}
-
-function renderSvg(content, size) {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">${content}</svg>`;
-  return sharp(Buffer.from(svg)).resize(size);
+function renderSvg(content, size = CANVAS_SIZE) {
+  const viewBox = `0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${content}</svg>`;
+  return sharp(Buffer.from(svg)).resize(size).png({ compressionLevel: 9, adaptiveFiltering: true });
 }
 
 export async function generateIcons(outputDirectory, logoPath) {
   const writeIcon = (name, image) => image.toFile(path.join(outputDirectory, `${name}.png`));
   const backgroundColors = {};
+
   for (const materialId of MATERIAL_IDS) {
     const icon = drawIcon(materialId);
+    const foreground = drawRoundIcon(materialId, ADAPTIVE_SCALE);
+    await writeIcon(`icon-${materialId}`, renderSvg(icon).removeAlpha());
+    await writeIcon(`preview-${materialId}`, renderSvg(icon, PREVIEW_SIZE).png({ palette: true }));
+    await writeIcon(`adaptive-foreground-${materialId}`, renderSvg(foreground));
     backgroundColors[materialId] = PALETTES.dark[materialId].background;
-    await writeIcon(`icon-${materialId}`, renderSvg(icon, 1024).removeAlpha());
-    await writeIcon(`preview-${materialId}`, renderSvg(icon, 192));
-    await writeIcon(`adaptive-foreground-${materialId}`, renderSvg(clipToCircle(icon, 0.55), 1024));
   }
-  const silhouette = `<path d="${TIDE}" fill="#FFFFFF"/>`;
-  const mark = clipToCircle(drawIcon('water'), 1);
-  await writeIcon('adaptive-monochrome', renderSvg(clipToCircle(silhouette, 0.55), 1024));
-  await writeIcon('notification', renderSvg(clipToCircle(silhouette, 0.9), 96));
-  await writeIcon('splash-light', renderSvg(mark, 1024));
-  await writeIcon('splash-dark', renderSvg(mark, 1024));
-  await renderSvg(mark, 256).toFile(logoPath);
+  for (const colorScheme of Object.keys(PALETTES)) {
+    await writeIcon(
+      `splash-${colorScheme}`,
+      renderSvg(drawRoundIcon(DEFAULT_APP_ICON_ID, SPLASH_SCALE)),
+    );
+  }
+  await writeIcon('adaptive-monochrome', renderSvg(drawSilhouette(ADAPTIVE_SCALE)));
+  await writeIcon('notification', renderSvg(drawSilhouette(NOTIFICATION_SCALE), NOTIFICATION_SIZE));
+  await renderSvg(drawRoundedSquareIcon(DEFAULT_APP_ICON_ID), LOGO_SIZE).toFile(logoPath);
   await writeFile(
     path.join(outputDirectory, 'backgroundColors.json'),
     `${JSON.stringify(backgroundColors, null, 2)}\n`,

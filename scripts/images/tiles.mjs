@@ -5,7 +5,7 @@ import sharp from 'sharp';
 
 import { findChromium } from '../findChromium.mjs';
 import { bundleSource } from './bundleSource.mjs';
-import { MATERIAL_IDS, PALETTES } from './palettes.mjs';
+import { MATERIAL_IDS, PALETTES } from './appSource.mjs';
 
 const PIXEL_RATIO = 1.5;
 

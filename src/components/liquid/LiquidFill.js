@@ -17,7 +17,8 @@ export const LiquidFill = memo(function LiquidFill({
   isSurfaceMoving,
   isReduceMotionEnabled,
 }) {
-  const palette = useTheme().materials[materialId];
+  const { colorScheme, materials } = useTheme();
+  const palette = materials[materialId];
   const levelStyles = useLevelStyles(drainAnimation, isReduceMotionEnabled);
   const motion = useMemo(
     () => ({ isSurfaceMoving, isReduceMotionEnabled }),
@@ -34,10 +35,10 @@ export const LiquidFill = memo(function LiquidFill({
       <MotionContext value={motion}>
         <Animated.View testID="liquid-level" style={[StyleSheet.absoluteFill, levelStyles.level]}>
           {/* Mounted for every material, so that its animation stays in phase with the level. */}
-          <Animated.View style={[styles.residue, levelStyles.residue]}>
-            <View style={styles.residueScene}>{Residue && <Residue palette={palette} />}</View>
+          <Animated.View style={[StyleSheet.absoluteFill, levelStyles.residue]}>
+            {Residue && <Residue palette={palette} colorScheme={colorScheme} />}
           </Animated.View>
-          <Body palette={palette} />
+          <Body palette={palette} colorScheme={colorScheme} />
         </Animated.View>
       </MotionContext>
     </View>
@@ -46,7 +47,4 @@ export const LiquidFill = memo(function LiquidFill({
 
 const styles = StyleSheet.create({
   root: { overflow: 'hidden', pointerEvents: 'none' },
-  // Android can clip a translucent view to its bounds, so this one also spans the area above.
-  residue: { position: 'absolute', top: '-100%', width: '100%', height: '200%' },
-  residueScene: { position: 'absolute', top: '50%', width: '100%', height: '50%' },
 });

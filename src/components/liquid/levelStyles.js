@@ -20,8 +20,6 @@ function getResidueStyle(fill) {
 
 function createAnimatedStyle(timeline, revision, getStyle) {
   const { refillMs, durationMs, startFill, refilledFill, endFill } = timeline;
-  if (durationMs === 0) return getStyle(endFill);
-
   const formatSelector = (elapsedMs) => `${((elapsedMs / durationMs) * 100).toFixed(6)}%`;
   // Reanimated restarts an animation only when the text of its keyframes changes, so consecutive
   // revisions spell the first selector differently.
@@ -38,6 +36,8 @@ function createAnimatedStyle(timeline, revision, getStyle) {
   }
   keyframes.to = getStyle(endFill);
 
+  // A constant level is an animation of 0 ms, because iOS can keep the last animated value when an
+  // animation is removed and the static style is unchanged.
   return {
     ...getStyle(startFill),
     animationName: keyframes,

@@ -16,3 +16,26 @@ export function formatPercentX(x) {
 export function formatPercentY(y) {
   return `${(y * 100) / SCENE_HEIGHT}%`;
 }
+
+/** Returns SVG path data for the curve y = getY(x), sampled every `step` from `left` to `right`. */
+export function traceCurve(getY, { left = 0, right = SCENE_WIDTH, step = 4 } = {}) {
+  const segmentCount = Math.ceil(Math.abs(right - left) / step);
+  const points = Array.from({ length: segmentCount + 1 }, (_, index) => {
+    const x = left + ((right - left) * index) / segmentCount;
+    return `${x.toFixed(2)} ${getY(x).toFixed(2)}`;
+  });
+  return `M${points.join('L')}`;
+}
+
+/** Returns SVG path data for the area between the curve y = getY(x) and the line y = edgeY. */
+export function traceArea(getY, edgeY, range = {}) {
+  return `${traceCurve(getY, range)}V${edgeY}H${range.left ?? 0}Z`;
+}
+
+/** Returns SVG path data for a stroke along y = getY(x) that narrows to a point at both ends. */
+export function traceTaperedStroke(getY, { left, right, thickness }) {
+  const getRadius = (x) => (thickness / 2) * Math.sin((Math.PI * (x - left)) / (right - left));
+  const upperEdge = traceCurve((x) => getY(x) - getRadius(x), { left, right });
+  const lowerEdge = traceCurve((x) => getY(x) + getRadius(x), { left: right, right: left });
+  return `${upperEdge}${lowerEdge.replace('M', 'L')}Z`;
+}
