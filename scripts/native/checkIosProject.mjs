@@ -1,5 +1,7 @@
+import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import sharp from 'sharp';
 
 import {
   ALTERNATE_ICON_NAMES,
@@ -7,6 +9,7 @@ import {
   SOUND_FILE_NAMES,
 } from './expectedResources.mjs';
 import { assertFileExcludes, assertFileExists, assertFileIncludes } from './fileAssertions.mjs';
+import { listFiles } from './listFiles.mjs';
 
 const APP_GROUP_ID = 'group.app.tidestep';
 
@@ -54,15 +57,17 @@ function checkWidgetAssets({ widgets }) {
   }
 }
 
-function checkAppIcons({ images, xcodeProject }) {
+async function checkAppIcons({ images, xcodeProject }) {
   assertFileIncludes(xcodeProject, `ALTERNATE_APPICON_NAMES = (${ALTERNATE_ICON_NAMES.join(',')}`);
   for (const name of ['AppIcon', ...ALTERNATE_ICON_NAMES]) {
-    assertFileExists(path.join(images, `${name}.appiconset`));
+    const [iconPath] = listFiles(path.join(images, `${name}.appiconset`), ['.png']);
+    const { hasAlpha } = await sharp(iconPath).metadata();
+    assert.ok(!hasAlpha, `Expected ${iconPath} to have no alpha channel`);
   }
 }
 
 /** Asserts the settings of the project that prebuild generated in `projectDirectory`. */
-export function checkIosProject(projectDirectory) {
+export async function checkIosProject(projectDirectory) {
   const iosDirectory = path.join(projectDirectory, 'ios');
   const paths = {
     entitlements: path.join(iosDirectory, 'Tidestep/Tidestep.entitlements'),
@@ -78,5 +83,5 @@ export function checkIosProject(projectDirectory) {
   checkNotifications(paths);
   checkWidgetExtension(paths);
   checkWidgetAssets(paths);
-  checkAppIcons(paths);
+  await checkAppIcons(paths);
 }
