@@ -9,6 +9,9 @@ import { parseTimestamp } from './time';
 /** The format version of stored data and of backup files. */
 export const SCHEMA_VERSION = 1;
 
+export const JsonSchema = v.pipe(v.string(), v.parseJson());
+export const SchemaVersionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
+
 const IdSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 const NameSchema = v.pipe(v.string(), v.check(isValidName, 'Expected 1 to 40 characters'));
 const CountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));

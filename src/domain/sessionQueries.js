@@ -72,6 +72,17 @@ export function getSessionEndMs(session, nowMs) {
   return listStepBoundaries(session, nowMs).at(-1).endsAtMs;
 }
 
+/** Returns the step that timed out last, and when. Valid directly after a step timeout. */
+export function getLastTimeout(session) {
+  if (session.state === 'finished') {
+    return { step: getCurrentStep(session), timeoutMs: parseTimestamp(session.endedAt) };
+  }
+  return {
+    step: session.steps[session.currentStepIndex - 1],
+    timeoutMs: parseTimestamp(session.stepEndsAt) - getStepTotalMs(getCurrentStep(session)),
+  };
+}
+
 /** Returns the time of a boundary's step end warning, or null when the step is too short. */
 export function getStepEndWarningMs({ step, endsAtMs }) {
   if (getStepTotalMs(step) < STEP_END_WARNING_MIN_STEP_MS) return null;

@@ -1,0 +1,72 @@
+import { padTwoDigits } from './format';
+import { MAX_STEP_DURATION_SEC, MIN_STEP_DURATION_SEC } from './limits';
+import { clampNumber } from './numbers';
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from './time';
+
+const SECONDS_PER_UNIT = { h: SECONDS_PER_HOUR, m: SECONDS_PER_MINUTE, s: 1 };
+const QUANTITY_PATTERN = /^(\d+\.?\d*|\.\d+)\s*(h|hrs?|hours?|m|mins?|minutes?|s|secs?|seconds?)?$/;
+const MINUTES_AND_SECONDS_PATTERN = /^(\d+):(\d\d)$/;
+const SMALL_INCREMENT_SEC = 10;
+
+/** Converts full-width, Arabic and Persian digits, and a decimal comma, to ASCII. */
+function normalizeNumberText(text) {
+  return (
+    text
+      .normalize('NFKC')
+      // Both digit ranges start at a multiple of 16.
+      .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => digit.charCodeAt(0) % 16)
+      .replace(',', '.')
+      .trim()
+      .toLowerCase()
+  );
+}
+
+/** Returns the seconds that `text` describes, or NaN. A unit in `text` overrides `fieldUnit`. */
+function parseField(text, fieldUnit) {
+  const numberText = normalizeNumberText(text);
+  const [, minutes, seconds] = MINUTES_AND_SECONDS_PATTERN.exec(numberText) ?? [];
+  if (minutes) return Number(minutes) * SECONDS_PER_MINUTE + Number(seconds);
+
+  const [, quantity, unit = fieldUnit] = QUANTITY_PATTERN.exec(numberText) ?? [];
+  return Math.round(Number(quantity) * SECONDS_PER_UNIT[unit[0]]);
+}
+
+export function getDurationFields(durationSec) {
+  return {
+    minutesText: String(Math.floor(durationSec / SECONDS_PER_MINUTE)),
+    secondsText: padTwoDigits(durationSec % SECONDS_PER_MINUTE),
+  };
+}
+
+/** Returns `{ durationSec, issue }`, where `issue` is null, 'belowMinimum' or 'aboveMaximum'. */
+export function clampDuration(requestedSec) {
+  const durationSec = clampNumber(requestedSec, MIN_STEP_DURATION_SEC, MAX_STEP_DURATION_SEC);
+  if (requestedSec < durationSec) return { durationSec, issue: 'belowMinimum' };
+  if (requestedSec > durationSec) return { durationSec, issue: 'aboveMaximum' };
+  return { durationSec, issue: null };
+}
+
+/**
+ * Returns the clamped duration of the two typed fields. A blank field keeps its part of
+ * `lastDurationSec`. Other unreadable text keeps all of it, with the issue 'notNumeric'.
+ */
+export function parseDurationFields({ minutesText, secondsText }, lastDurationSec) {
+  const lastFields = getDurationFields(lastDurationSec);
+  const requestedSec =
+    parseField(minutesText.trim() || lastFields.minutesText, 'm') +
+    parseField(secondsText.trim() || lastFields.secondsText, 's');
+  if (Number.isNaN(requestedSec)) return { durationSec: lastDurationSec, issue: 'notNumeric' };
+  return clampDuration(requestedSec);
+}
+
+// The steppers move by a minute, or by 10 seconds below one minute.
+
+export function incrementDuration(durationSec) {
+  if (durationSec < SECONDS_PER_MINUTE) return durationSec + SMALL_INCREMENT_SEC;
+  return durationSec + SECONDS_PER_MINUTE;
+}
+
+export function decrementDuration(durationSec) {
+  if (durationSec <= SECONDS_PER_MINUTE) return durationSec - SMALL_INCREMENT_SEC;
+  return Math.max(durationSec - SECONDS_PER_MINUTE, SECONDS_PER_MINUTE);
+}
