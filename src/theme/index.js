@@ -8,7 +8,19 @@ const SHARED_TOKENS = {
   radius: { inset: 10, control: 13, card: 15, sheet: 30, round: 999 },
   spacing: { page: 20, gap: 14 },
   touchTarget: 44,
-  maxContentWidth: 560,
+  /** Two items at opposite ends. The second wraps below the first when space is short. */
+  splitRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 10,
+  },
+  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 4 },
+  /** Text in headers, bars and round controls cannot scroll, so it grows less than content. */
+  maxFontScale: { content: 2, fixed: 1.3 },
+  /** Keeps content at a readable width on tablets and foldables. */
+  column: { width: '100%', maxWidth: 560, alignSelf: 'center' },
 };
 
 export const LIGHT_THEME = {

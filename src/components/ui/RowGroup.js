@@ -1,0 +1,21 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+
+import Card from './Card';
+import Divider from './Divider';
+
+/** A card that separates its children with dividers. */
+export default function RowGroup({ children }) {
+  return (
+    <Card style={styles.group}>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={child.key}>
+          {index > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: 0, paddingVertical: 0 } });

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { getRoutineBundle } from '../domain/routineBundles';
+import { useStores } from './useAppContext';
+
+/** Returns `launchRoutine(routineId)`, which cards, links and reminders all call. */
+export function useRoutineLauncher() {
+  const navigation = useNavigation();
+  const stores = useStores();
+
+  return useCallback(
+    (routineId) => {
+      const { routine, steps } = getRoutineBundle(stores.routines.getState(), routineId);
+      if (!routine) {
+        navigation.navigate('Tabs', { screen: 'Routines' }, { pop: true });
+        stores.toast.getState().showToast({ message: 'That routine isn’t here anymore.' });
+      } else if (steps.length === 0) {
+        navigation.navigate('Editor', { routineId }, { pop: true });
+      } else {
+        stores.session.getState().startSession(routineId);
+        navigation.navigate('Player', undefined, { pop: true });
+      }
+    },
+    [navigation, stores],
+  );
+}
