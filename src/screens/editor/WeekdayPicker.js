@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { FixedText, Touchable } from '../../components/ui';
+import { listWeekdays, toggleWeekday, WEEKDAY_NAMES } from '../../domain/schedules';
+import { useDeviceStore } from '../../hooks/useAppContext';
+import { useStyles } from '../../hooks/useStyles';
+
+export default function WeekdayPicker({ weekdays, isReminderOn, onChange }) {
+  const styles = useStyles(createStyles);
+  const firstWeekday = useDeviceStore((state) => state.firstWeekday);
+  const selectedStyle = isReminderOn ? styles.activeCircle : styles.inactiveCircle;
+  const selectedColor = isReminderOn ? 'onAccent' : 'link';
+
+  function renderWeekday(weekday) {
+    const isSelected = weekdays.includes(weekday);
+    return (
+      <Touchable
+        key={weekday}
+        role="checkbox"
+        aria-label={WEEKDAY_NAMES[weekday]}
+        aria-checked={isSelected}
+        onPress={() => onChange(toggleWeekday(weekdays, weekday))}
+        style={styles.target}
+      >
+        <View style={[styles.circle, isSelected && selectedStyle]}>
+          <FixedText variant="secondaryStrong" color={isSelected ? selectedColor : 'textSecondary'}>
+            {WEEKDAY_NAMES[weekday][0]}
+          </FixedText>
+        </View>
+      </Touchable>
+    );
+  }
+
+  return <View style={styles.picker}>{listWeekdays(firstWeekday).map(renderWeekday)}</View>;
+}
+
+function createStyles({ colors, radius, touchTarget }) {
+  const centered = { alignItems: 'center', justifyContent: 'center' };
+  return StyleSheet.create({
+    // Seven full-size targets wrap onto two lines on the narrowest phones.
+    picker: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8, paddingVertical: 10 },
+    target: { ...centered, width: '14.28%', minWidth: touchTarget, height: touchTarget },
+    circle: {
+      ...centered,
+      width: 40,
+      height: 40,
+      borderRadius: radius.round,
+      backgroundColor: colors.inputBackground,
+    },
+    activeCircle: { backgroundColor: colors.accent },
+    inactiveCircle: {
+      borderWidth: 1.5,
+      borderColor: colors.accent,
+      backgroundColor: colors.accentBackground,
+    },
+  });
+}
