@@ -1,0 +1,98 @@
+import { format } from 'date-fns/format';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { AppText, FixedText } from '../../components/ui';
+import { formatCount } from '../../domain/format';
+import { useTheme } from '../../hooks/useTheme';
+
+const MAX_BAR_COUNT = 6;
+const BAR_WIDTH = 30;
+const CHART_HEIGHT = 108;
+/** Leaves room for the count above the tallest bar. */
+const HEADROOM_FACTOR = 1.25;
+const EARLIER_WEEK_ALPHA_HEX = '99';
+
+function formatWeekStart({ weekStartMs }) {
+  return format(weekStartMs, 'MMM d');
+}
+
+/** Charts the latest of `weeks`, which holds only weeks that have sessions. */
+export default function WeeklyChart({ weeks }) {
+  const { colors } = useTheme();
+  const [chartWidth, setChartWidth] = useState(0);
+  const shownWeeks = weeks.slice(-MAX_BAR_COUNT);
+  const spacing = chartWidth / shownWeeks.length - BAR_WIDTH;
+  const description = shownWeeks
+    .map((week) => `Week of ${formatWeekStart(week)}, ${formatCount(week.sessionCount, 'session')}`)
+    .join('. ');
+
+  const bars = shownWeeks.map((week) => {
+    const alphaHex = week === shownWeeks.at(-1) ? '' : EARLIER_WEEK_ALPHA_HEX;
+    return {
+      value: week.sessionCount,
+      gradientColor: colors.chartTop + alphaHex,
+      frontColor: colors.chartBottom + alphaHex,
+      topLabelComponent: () => (
+        <AppText variant="label" allowFontScaling={false} style={styles.count}>
+          {week.sessionCount}
+        </AppText>
+      ),
+    };
+  });
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
+    >
+      <View style={styles.plot}>
+        {chartWidth > 0 && (
+          <BarChart
+            data={bars}
+            width={chartWidth}
+            height={CHART_HEIGHT}
+            maxValue={Math.max(...bars.map((bar) => bar.value)) * HEADROOM_FACTOR}
+            minHeight={8}
+            barWidth={BAR_WIDTH}
+            barBorderRadius={8}
+            spacing={spacing}
+            initialSpacing={spacing / 2}
+            endSpacing={0}
+            yAxisLabelWidth={0}
+            yAxisExtraHeight={0}
+            yAxisThickness={0}
+            xAxisThickness={0}
+            showGradient
+            hideAxesAndRules
+            disablePress
+            disableScroll
+          />
+        )}
+      </View>
+      <View style={styles.labels}>
+        {shownWeeks.map((week) => (
+          <FixedText
+            key={week.weekStartMs}
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            style={styles.label}
+          >
+            {formatWeekStart(week)}
+          </FixedText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: CHART_HEIGHT + 4, overflow: 'hidden' },
+  count: { marginBottom: 3 },
+  labels: { flexDirection: 'row', marginTop: 2 },
+  label: { flex: 1 },
+});

@@ -1,0 +1,2 @@
+export { default as HistoryScreen } from './HistoryScreen';
+export { default as SessionDetailsScreen } from './SessionDetailsScreen';

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, RadioOption } from '../../components/ui';
+import { formatPlanDetail, formatPlanPrice, PLAN_NAMES } from '../../domain/billingText';
+import { useStyles } from '../../hooks/useStyles';
+
+export default function PlanOption({ plan, ...optionProps }) {
+  const styles = useStyles(createStyles);
+  const name = PLAN_NAMES[plan.id];
+  const price = formatPlanPrice(plan);
+  const detail = formatPlanDetail(plan);
+
+  return (
+    <RadioOption label={`${name}, ${price}, ${detail}`} {...optionProps}>
+      <View style={styles.content}>
+        <View style={styles.labels}>
+          <AppText variant="button">{name}</AppText>
+          <AppText
+            variant={plan.trialDays ? 'secondaryStrong' : 'secondary'}
+            color={plan.trialDays ? 'link' : 'textSecondary'}
+          >
+            {detail}
+          </AppText>
+        </View>
+        <AppText variant="bodyStrong" style={styles.labels}>
+          {price}
+        </AppText>
+      </View>
+    </RadioOption>
+  );
+}
+
+function createStyles({ splitRow }) {
+  return StyleSheet.create({
+    content: { ...splitRow, flex: 1, paddingVertical: 4 },
+    labels: { flexShrink: 1 },
+  });
+}

@@ -1,0 +1,33 @@
+import { MAX_BACKUP_MEGABYTES } from '../../domain/backupFile';
+import { formatCount } from '../../domain/format';
+
+const IMPORT_ISSUE_CAUSES = {
+  empty: 'That file is empty.',
+  truncated: 'That file is cut off or damaged. Try exporting or sending it again.',
+  foreign: 'That file isn’t a Tidestep backup.',
+  newerVersion: 'That backup is from a newer version of Tidestep. Update the app to import it.',
+  tooLarge: `That file is over ${MAX_BACKUP_MEGABYTES} MB, which is too large to import.`,
+  importError: 'That file, or the data on this phone, couldn’t be read.',
+};
+
+function formatIssue({ issue, issuePath }) {
+  if (issue === 'exportError')
+    return 'The backup couldn’t be created. Check your phone’s free space and try again.';
+
+  const cause =
+    IMPORT_ISSUE_CAUSES[issue] ?? `That backup has a value that isn’t valid, at ${issuePath}.`;
+  return `${cause} Nothing was changed.`;
+}
+
+/** Returns the message for the backup store's `result`. */
+export function formatBackupResult(result) {
+  if (result.issue) return formatIssue(result);
+
+  const { addedRoutineCount, updatedRoutineCount, addedSessionCount } = result;
+  if (addedRoutineCount + updatedRoutineCount + addedSessionCount === 0) {
+    return 'Nothing new. Every routine and session in that backup is already here.';
+  }
+  const addedText = `Added ${formatCount(addedRoutineCount, 'routine')} and ${formatCount(addedSessionCount, 'session')}.`;
+  if (updatedRoutineCount === 0) return addedText;
+  return `${addedText} Updated ${formatCount(updatedRoutineCount, 'routine')}.`;
+}
