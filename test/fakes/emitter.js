@@ -1,0 +1,28 @@
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    addListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitEvent: (value) => [...listeners].forEach((listener) => listener(value)),
+    hasListeners: () => listeners.size > 0,
+  };
+}
+
+/** Holds an event that has no listener yet for the first one, as the OS does with a launch link. */
+export function createLaunchEmitter() {
+  const emitter = createEmitter();
+  let launchValue = null;
+  return {
+    addListener(listener) {
+      if (launchValue) listener(launchValue);
+      launchValue = null;
+      return emitter.addListener(listener);
+    },
+    emitEvent(value) {
+      if (emitter.hasListeners()) emitter.emitEvent(value);
+      else launchValue = value;
+    },
+  };
+}
