@@ -29,17 +29,23 @@ const EXPECTED_REMOVED_PERMISSIONS = [
   'com.google.android.gms.permission.AD_ID',
 ];
 
+function getName(element) {
+  return element.$['android:name'];
+}
+
+function getScheme(element) {
+  return element.$['android:scheme'];
+}
+
 function getElement(elements, name) {
-  const element = elements?.find(({ $ }) => $['android:name'] === name);
+  const element = elements?.find((candidate) => getName(candidate) === name);
   assert.ok(element, `Expected AndroidManifest.xml to declare ${name}`);
   return element;
 }
 
 function checkPrivacy({ manifest, application, appDirectory }) {
   const permissions = manifest['uses-permission'];
-  const requestedNames = permissions
-    .filter(({ $ }) => $['tools:node'] !== 'remove')
-    .map(({ $ }) => $['android:name']);
+  const requestedNames = permissions.filter(({ $ }) => $['tools:node'] !== 'remove').map(getName);
   assert.deepEqual(requestedNames.sort(), EXPECTED_PERMISSIONS);
   for (const name of EXPECTED_REMOVED_PERMISSIONS) {
     assert.equal(getElement(permissions, name).$['tools:node'], 'remove');
@@ -59,21 +65,30 @@ function checkNotifications({ manifest, mainDirectory }) {
   for (const name of SOUND_FILE_NAMES) assertFileExists(path.join(mainDirectory, 'res/raw', name));
 }
 
-/** An alternate icon disables MainActivity, so each alias needs the same intent filters. */
-function checkEntryActivities({ application }) {
-  const activities = [...application.activity, ...(application['activity-alias'] ?? [])];
-  for (const suffix of ['', ...ALTERNATE_ICON_NAMES]) {
-    const name = `.MainActivity${suffix}`;
-    const filters = getElement(activities, name)['intent-filter'];
-    const schemes = filters.flatMap(({ data = [] }) => data).map(({ $ }) => $['android:scheme']);
-    assert.ok(schemes.includes('tidestep'), `Expected ${name} to handle tidestep:// links`);
+function describeEntryPoint({ $, 'intent-filter': intentFilters = [] }) {
+  const schemes = intentFilters.flatMap(({ data = [] }) => data.map(getScheme));
+  const categories = intentFilters.flatMap(({ category = [] }) => category.map(getName));
+  return {
+    name: $['android:name'],
+    isEnabled: $['android:enabled'] !== 'false',
+    handlesLinks: schemes.includes('tidestep'),
+    isLauncher: categories.includes('android.intent.category.LAUNCHER'),
+  };
+}
 
-    // A notification tap opens the package's launcher activity.
-    const isLauncher = filters
-      .flatMap(({ category = [] }) => category)
-      .some(({ $ }) => $['android:name'] === 'android.intent.category.LAUNCHER');
-    assert.ok(isLauncher, `Expected ${name} to be a launcher activity`);
-  }
+/** A widget tap is a link and a notification tap opens the launcher, so each icon needs both. */
+function checkEntryPoints({ application }) {
+  const activity = getElement(application.activity, '.MainActivity');
+  const expectedAliases = ['', ...ALTERNATE_ICON_NAMES].map((iconName) => ({
+    name: `.launcher.MainActivity${iconName}`,
+    isEnabled: iconName === '',
+    handlesLinks: true,
+    isLauncher: true,
+  }));
+  assert.deepEqual([activity, ...application['activity-alias']].map(describeEntryPoint), [
+    { name: '.MainActivity', isEnabled: true, handlesLinks: false, isLauncher: false },
+    ...expectedAliases,
+  ]);
 }
 
 function checkLinkReplay({ mainDirectory }) {
@@ -110,7 +125,7 @@ export async function checkAndroidProject(projectDirectory) {
 
   checkPrivacy(project);
   checkNotifications(project);
-  checkEntryActivities(project);
+  checkEntryPoints(project);
   checkLinkReplay(project);
   checkWidget(project);
   const gradlePropertiesPath = path.join(projectDirectory, 'android/gradle.properties');
