@@ -7,7 +7,7 @@ import { FILL_PARENT, WIDGET_RADIUS } from './widgetFrame';
 const MIN_RECONFIGURE_API_LEVEL = 31;
 
 /** The widget without a routine. Widget views cannot use hooks, so `theme` is a prop. */
-export function EmptyWidget({ isRoutineDeleted, theme }) {
+export default function EmptyWidget({ isRoutineDeleted, theme }) {
   const styles = createStyles(theme);
   const title = isRoutineDeleted ? 'That routine isn’t here anymore' : 'Choose a routine';
   const hint =

@@ -24,7 +24,7 @@ function buildPlayButtonSvg(materialId) {
 }
 
 /** Starts `routine`, a record of the widget snapshot. `width` and `height` are in dp. */
-export function RoutineWidget({ routine, width, height, theme }) {
+export default function RoutineWidget({ routine, width, height, theme }) {
   const styles = createStyles(theme, routine.materialId);
   // The library scales the bitmap to imageWidth by imageHeight before it crops, and tiles are square.
   const tileSize = Math.max(width, height);

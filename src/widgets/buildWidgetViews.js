@@ -1,7 +1,7 @@
 import { findRoutine } from '../domain/routineQueries';
 import { DARK_THEME, LIGHT_THEME } from '../theme';
-import { EmptyWidget } from './EmptyWidget';
-import { RoutineWidget } from './RoutineWidget';
+import EmptyWidget from './EmptyWidget';
+import RoutineWidget from './RoutineWidget';
 
 /** Returns one Android widget's `{ light, dark }` views. The launcher selects between them. */
 export function buildWidgetViews({ widgetId, width, height }, snapshot, routineIds) {
