@@ -6,18 +6,18 @@ import sharp from 'sharp';
 import { DEFAULT_APP_ICON_ID, MATERIAL_IDS, PALETTES } from './appSource.mjs';
 import {
   CANVAS_SIZE,
-  drawIcon,
   drawRoundedSquareIcon,
   drawRoundIcon,
   drawSilhouette,
+  drawSquareIcon,
+  drawWaves,
 } from './iconArtwork.mjs';
 
-// Android's safe zone is a circle of 66 dp on a canvas of 108 dp.
-const ADAPTIVE_SCALE = 60 / 108;
+// A launcher shows 72 dp of an adaptive icon's 108 dp. The safe zone is a circle of 66 dp.
+const ADAPTIVE_SCALE = 72 / 108;
+const MONOCHROME_SCALE = 54 / 108;
 // A status bar icon is 22 dp on a canvas of 24 dp.
 const NOTIFICATION_SCALE = 22 / 24;
-// Android masks the splash icon to a circle of two thirds of its canvas.
-const SPLASH_SCALE = 2 / 3;
 
 const PREVIEW_SIZE = 192;
 const NOTIFICATION_SIZE = 96;
@@ -34,8 +34,8 @@ export async function generateIcons(outputDirectory, logoPath) {
   const backgroundColors = {};
 
   for (const materialId of MATERIAL_IDS) {
-    const icon = drawIcon(materialId);
-    const foreground = drawRoundIcon(materialId, ADAPTIVE_SCALE);
+    const icon = drawSquareIcon(materialId);
+    const foreground = drawWaves(materialId, ADAPTIVE_SCALE);
     await writeIcon(`icon-${materialId}`, renderSvg(icon).removeAlpha());
     await writeIcon(`preview-${materialId}`, renderSvg(icon, PREVIEW_SIZE).png({ palette: true }));
     await writeIcon(`adaptive-foreground-${materialId}`, renderSvg(foreground));
@@ -44,10 +44,10 @@ export async function generateIcons(outputDirectory, logoPath) {
   for (const colorScheme of Object.keys(PALETTES)) {
     await writeIcon(
       `splash-${colorScheme}`,
-      renderSvg(drawRoundIcon(DEFAULT_APP_ICON_ID, SPLASH_SCALE)),
+      renderSvg(drawRoundIcon(DEFAULT_APP_ICON_ID, colorScheme)),
     );
   }
-  await writeIcon('adaptive-monochrome', renderSvg(drawSilhouette(ADAPTIVE_SCALE)));
+  await writeIcon('adaptive-monochrome', renderSvg(drawSilhouette(MONOCHROME_SCALE)));
   await writeIcon('notification', renderSvg(drawSilhouette(NOTIFICATION_SCALE), NOTIFICATION_SIZE));
   await renderSvg(drawRoundedSquareIcon(DEFAULT_APP_ICON_ID), LOGO_SIZE).toFile(logoPath);
   await writeFile(

@@ -18,7 +18,7 @@ async function captureLiquid(page, materialId, crop, outputPath) {
   await page.evaluate((options) => window.renderLiquid(options), { materialId, ...crop });
   await page.evaluate(() => Promise.all([...document.images].map((image) => image.decode())));
   await sharp(await page.screenshot())
-    .png({ palette: true, effort: 10 })
+    .png({ palette: true, quality: 90, dither: 0.6, effort: 10, compressionLevel: 9 })
     .toFile(outputPath);
 }
 

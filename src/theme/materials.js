@@ -1,6 +1,7 @@
-// Each `gradient` runs from the surface down. `glow` and `shade` are the lightest and darkest areas
-// of a material, and keep a contrast of 4.5:1 with `text`. `highlight` and `outline` do not, so they
-// are for lines a few points thick. After a change, run `npm run generate:images`.
+// Gradients run from the surface down. `depthGradient` is the body before `glow` lights it, and
+// `shade` is its darkest area. Every color keeps a contrast of 4.5:1 with `text`, except `highlight`
+// and `outline`, which are for lines a few points thick.
+// After a change, run `npm run generate:images`.
 
 export const LIGHT_MATERIALS = {
   water: {
@@ -8,7 +9,7 @@ export const LIGHT_MATERIALS = {
     text: '#04262B',
     gradient: ['#3FDCC0', '#1DBBD6', '#2F9BEA'],
     depthGradient: ['#2FD8C0', '#16B4DA', '#2F95EC'],
-    glow: '#DDFFF3',
+    glow: '#CCFFEE',
     highlight: '#FFFFFF',
     outline: '#0E8FB5',
   },
@@ -16,6 +17,7 @@ export const LIGHT_MATERIALS = {
     background: '#FFFAEE',
     text: '#331A00',
     gradient: ['#FFC83D', '#F7A416', '#E27F0A'],
+    depthGradient: ['#FFC530', '#F7A112', '#E5820A'],
     glow: '#FFE680',
     shade: '#DA7005',
     highlight: '#FFFDF2',
@@ -26,7 +28,7 @@ export const LIGHT_MATERIALS = {
     text: '#2E1D0A',
     gradient: ['#E6C48E', '#D5A96C', '#BF8C52'],
     glow: '#F5DDB0',
-    shade: '#BE8A52',
+    shade: '#B9844C',
     highlight: '#FFF8E6',
     outline: '#7A5226',
   },
@@ -35,7 +37,8 @@ export const LIGHT_MATERIALS = {
     text: '#0B1119',
     gradient: ['#A9B4C3', '#C9D2DD', '#8592A5'],
     glow: '#FFFFFF',
-    shade: '#768193',
+    midtone: '#BCC6D5',
+    shade: '#798598',
     highlight: '#FFFFFF',
     outline: '#161D28',
   },
@@ -46,7 +49,7 @@ export const DARK_MATERIALS = {
     background: '#04161B',
     text: '#FFFFFF',
     gradient: ['#0A8079', '#08678F', '#0B3F86'],
-    depthGradient: ['#04505C', '#05406A', '#0A2A6B'],
+    depthGradient: ['#034552', '#043860', '#0A2A6B'],
     glow: '#00827F',
     highlight: '#8CF7E0',
     outline: '#03284A',
@@ -55,6 +58,7 @@ export const DARK_MATERIALS = {
     background: '#190F02',
     text: '#FFFFFF',
     gradient: ['#A86503', '#8F4504', '#5C2203'],
+    depthGradient: ['#9A5002', '#7E3803', '#5A2103'],
     glow: '#AE6000',
     shade: '#3D1402',
     highlight: '#FFDC8A',
@@ -74,7 +78,8 @@ export const DARK_MATERIALS = {
     text: '#FFFFFF',
     gradient: ['#566274', '#6A7688', '#272F3B'],
     glow: '#677385',
-    shade: '#11161E',
+    midtone: '#454F5F',
+    shade: '#0F141C',
     highlight: '#F2F6FF',
     outline: '#05070A',
   },

@@ -1,5 +1,12 @@
 import { geometry, surfaces } from '../appSource.mjs';
-import { BODY_AREA, mixColors, sampleGaussian, sampleGradient, smoothStep } from './shading.mjs';
+import {
+  BODY_AREA,
+  compositeColors,
+  mixColors,
+  sampleGaussian,
+  sampleGradient,
+  smoothStep,
+} from './shading.mjs';
 
 const { getCenterDistance, getHoneyFarEdgeY, getHoneyNearEdgeY } = surfaces;
 
@@ -14,8 +21,8 @@ const FOLDS = [
 ];
 
 /** Thicker honey absorbs more light. `thickness` is from 0 to 1. */
-function getHoneyColor({ glow, gradient, shade }, thickness) {
-  return sampleGradient([glow, ...gradient, shade], thickness);
+function getHoneyColor({ glow, depthGradient, shade }, thickness) {
+  return sampleGradient([glow, ...depthGradient, shade], thickness);
 }
 
 function shadeFolds(x, y, palette) {
@@ -52,16 +59,15 @@ function shadeRim(x, y, palette) {
   const depth = y - nearY;
   const wall = getCenterDistance(x) ** 6;
   const lip = Math.max(Math.exp(-depth / 30), smoothStep(90, geometry.SURFACE_AMPLITUDE + 2, y));
-  const glossLength = smoothStep(30, 90, depth) * smoothStep(720, 120, depth);
-  const gloss =
-    glossLength *
-    (0.8 * smoothStep(3.6, 1.6, Math.abs(x - 13)) + 0.45 * sampleGaussian(390, 1.4, x));
-  const color = getHoneyColor(
-    palette,
-    0.36 + 0.42 * Math.exp(-depth / 20) + 0.6 * wall ** 0.6 * smoothStep(-60, 120, depth),
-  );
-  const alpha = 1 - (1 - lip) * (1 - 0.8 * wall) * (1 - gloss);
-  return [...mixColors(color, palette.highlight, gloss), alpha];
+  const glossFade = smoothStep(30, 90, depth) * smoothStep(720, 120, depth);
+  const wallThickness = 0.6 * wall ** 0.6 * smoothStep(-60, 120, depth);
+  const color = getHoneyColor(palette, 0.36 + 0.42 * Math.exp(-depth / 20) + wallThickness);
+  return compositeColors([
+    [...color, lip],
+    [...color, 0.8 * wall],
+    [...palette.highlight, 0.8 * glossFade * smoothStep(3.6, 1.6, Math.abs(x - 13))],
+    [...palette.highlight, 0.45 * glossFade * sampleGaussian(390, 1.4, x)],
+  ]);
 }
 
 export const HONEY_TEXTURES = {

@@ -1,8 +1,15 @@
 // Chrome is a mirror: each shader finds the slope of the metal and looks up what that slope reflects.
 import { geometry, surfaces } from '../appSource.mjs';
-import { BODY_AREA, compositeColors, mixColors, sampleGaussian, smoothStep } from './shading.mjs';
+import {
+  BODY_AREA,
+  compositeColors,
+  mixColors,
+  sampleGaussian,
+  sampleGradient,
+  smoothStep,
+} from './shading.mjs';
 
-const { getCenterDistance, getMercurySurfaceY, MERCURY_TILE_WIDTH } = surfaces;
+const { getCenterDistance, getMercurySurfaceY, MERCURY_REFLECTION_WIDTH } = surfaces;
 const { SCENE_BOTTOM, SCENE_WIDTH } = geometry;
 
 // Text stays 20 points from the screen's edges, so the walls may use the full tonal range.
@@ -16,9 +23,13 @@ function sampleEnvironment(direction, horizonBlur = 0.035) {
   return (sky - cloud) * smoothStep(1, 1 - horizonBlur, position);
 }
 
-/** Chrome bands that widen with depth. They have a period of MERCURY_TILE_WIDTH along x. */
+function getChromeColor({ shade, midtone, glow }, brightness) {
+  return sampleGradient([shade, midtone, glow], brightness);
+}
+
+/** Chrome bands that widen with depth. */
 function getReflectedDirection(x, y) {
-  const angle = (2 * Math.PI * x) / MERCURY_TILE_WIDTH;
+  const angle = (2 * Math.PI * x) / MERCURY_REFLECTION_WIDTH;
   const row = 7.4 * Math.log(1 + y / 330);
   const warpedAngle = angle + 0.4 * Math.sin(0.9 * row + 1);
   const warpedRow = row + 0.42 * Math.sin(angle + 0.7 * row) + 0.14 * Math.sin(2 * angle - row);
@@ -29,25 +40,26 @@ function getReflectedDirection(x, y) {
   return 0.1 + 0.5 * warpedRow + ripples * smoothStep(-60, 160, y);
 }
 
-function shadeReflection(x, y, { shade, glow, highlight }) {
+function shadeReflection(x, y, palette) {
   const direction = getReflectedDirection(x, y);
   const curvature = Math.hypot(
     getReflectedDirection(x + 1, y) - direction,
     getReflectedDirection(x, y + 1) - direction,
   );
-  const color = mixColors(shade, glow, sampleEnvironment(direction, 0.006 + 2.5 * curvature));
+  const color = getChromeColor(palette, sampleEnvironment(direction, 0.006 + 2.5 * curvature));
 
   const horizonDistance = (Math.round(direction) - direction) / curvature;
   const specular = sampleGaussian(2.6, 1.1, horizonDistance) * smoothStep(0.008, 0.028, curvature);
-  return mixColors(color, highlight, 0.7 * specular);
+  const depthFade = 0.45 * smoothStep(250, 950, y);
+  return mixColors(mixColors(color, palette.highlight, 0.6 * specular), palette.midtone, depthFade);
 }
 
 /** The rounded top edge, whose bands thin out toward the walls. */
-function shadeShoulder(x, depth, { shade, glow }) {
+function shadeShoulder(x, depth, palette) {
   const taper = 1 - 0.45 * getCenterDistance(x) ** 4;
   const position = depth / (taper * (84 + 13 * Math.sin(x / 58 + 0.8) + 5 * Math.sin(x / 27)));
-  const brightness = sampleEnvironment(0.45 + 1.1 * Math.max(position, 0) ** 0.55, 0.025);
-  return [...mixColors(shade, glow, brightness), smoothStep(1, 0.5, position)];
+  const brightness = sampleEnvironment(0.05 + 1.65 * Math.max(position, 0) ** 0.45, 0.025);
+  return [...getChromeColor(palette, brightness), smoothStep(1, 0.5, position)];
 }
 
 /** The shoulder, the walls and the outline. The middle is transparent. */
@@ -71,23 +83,26 @@ function shadeRim(x, y, palette) {
 }
 
 /** A sphere that fills a 2 by 2 square. */
-function shadeBead(x, y, { outline, shade, glow, highlight }) {
+function shadeBead(x, y, palette) {
+  const { outline, highlight } = palette;
   const radius = Math.hypot(x - 1, y - 1);
-  const bulge = Math.sqrt(Math.max(1 - radius ** 2, 0));
-  let color = mixColors(shade, glow, sampleEnvironment(1.14 + 0.68 * (y - 1) - 0.26 * bulge));
-  color = mixColors(color, highlight, 0.8 * sampleGaussian(0.84, 0.06, radius) * Math.abs(y - 1));
-  color = mixColors(color, outline, 0.7 * smoothStep(0.86, 1, radius));
-  color = mixColors(
-    color,
-    highlight,
-    smoothStep(0.24, 0.12, Math.hypot(x - 0.68, 1.4 * (y - 0.56))),
-  );
-  return [...color, smoothStep(1, 0.96, radius)];
+  const lightDistance = Math.hypot(x - 0.74, y - 0.56);
+  const sky = smoothStep(1.1, -0.1, lightDistance);
+  const ground = 0.7 * smoothStep(1.05, 1.5, lightDistance);
+  const specular = smoothStep(0.17, 0.1, Math.hypot(x - 0.7, 1.4 * (y - 0.52)));
+  const [red, green, blue] = compositeColors([
+    [...getChromeColor(palette, sky + ground), 1],
+    [...outline, 0.25 * sampleGaussian(1.05, 0.1, lightDistance)],
+    [...highlight, 0.7 * sampleGaussian(0.84, 0.06, radius) * smoothStep(1, 1.8, y)],
+    [...outline, 0.5 * smoothStep(0.86, 1, radius)],
+    [...highlight, specular],
+  ]);
+  return [red, green, blue, smoothStep(1, 0.96, radius)];
 }
 
 export const MERCURY_TEXTURES = {
   reflection: {
-    area: { width: MERCURY_TILE_WIDTH, top: 0, bottom: SCENE_BOTTOM },
+    area: { width: MERCURY_REFLECTION_WIDTH, top: 0, bottom: SCENE_BOTTOM },
     pixelsPerUnit: 1.5,
     isThemed: true,
     shadePixel: shadeReflection,

@@ -17,7 +17,7 @@ const CENTER_X = BODY_AREA.width / 2;
 function getFunnelDarkness(x, y) {
   const angle = Math.atan2(x - CENTER_X, 2.4 * (getSandNearEdgeY(CENTER_X) + 10 - y));
   const grooves = sampleNoise(angle * 16 + 50) - 0.5;
-  return 0.58 + (y - getSandFarEdgeY(x)) / 130 - 0.24 * Math.sin(1.4 * angle) + 0.16 * grooves;
+  return 0.52 + (y - getSandFarEdgeY(x)) / 130 - 0.24 * Math.sin(1.4 * angle) + 0.16 * grooves;
 }
 
 /** Layers that follow the funnel near the surface and flatten with depth. */

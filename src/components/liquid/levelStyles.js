@@ -3,24 +3,28 @@ import { cubicBezier } from 'react-native-reanimated';
 import { REFILL_BEZIER } from './levelTimeline';
 import { SCENE_HEIGHT, SURFACE_AMPLITUDE } from './scene/geometry';
 
-// The level travels this share of the height past both edges, which hides every trough at fill 1
-// and every crest at fill 0.
+// Within EDGE_FILL of full or empty, the level gains up to OVERSCAN_FRACTION of the height, which
+// hides every trough at fill 1 and every crest at fill 0. Elsewhere it is exact.
+const EDGE_FILL = 0.06;
 const OVERSCAN_FRACTION = SURFACE_AMPLITUDE / SCENE_HEIGHT;
 
-const RESIDUE_FADE_FILL = 0.06;
+/** Returns 1 at a `distance` of 0, and 0 from EDGE_FILL on. */
+function getEdgeProximity(distance) {
+  return Math.max(1 - distance / EDGE_FILL, 0);
+}
 
 function getLevelStyle(fill) {
-  const topFraction = (1 - fill) * (1 + 2 * OVERSCAN_FRACTION) - OVERSCAN_FRACTION;
-  return { transform: [{ translateY: `${(topFraction * 100).toFixed(4)}%` }] };
+  const overscan = OVERSCAN_FRACTION * (getEdgeProximity(fill) - getEdgeProximity(1 - fill));
+  return { transform: [{ translateY: `${(100 * (1 - fill + overscan)).toFixed(4)}%` }] };
 }
 
 function getResidueStyle(fill) {
-  return { opacity: Math.min(fill / RESIDUE_FADE_FILL, 1) };
+  return { opacity: 1 - getEdgeProximity(fill) };
 }
 
-function createAnimatedStyle(timeline, revision, getStyle) {
+function createKeyframes(timeline, revision, getStyle) {
   const { refillMs, durationMs, startFill, refilledFill, endFill } = timeline;
-  const formatSelector = (elapsedMs) => `${((elapsedMs / durationMs) * 100).toFixed(6)}%`;
+  const formatSelector = (elapsedMs) => `${((100 * elapsedMs) / durationMs).toFixed(6)}%`;
   // Reanimated restarts an animation only when the text of its keyframes changes, so consecutive
   // revisions spell the first selector differently.
   const startSelector = revision % 2 === 0 ? 'from' : '0%';
@@ -30,18 +34,21 @@ function createAnimatedStyle(timeline, revision, getStyle) {
     keyframes[startSelector].animationTimingFunction = cubicBezier(...REFILL_BEZIER);
     keyframes[formatSelector(refillMs)] = getStyle(refilledFill);
   }
-  if (refilledFill > RESIDUE_FADE_FILL && endFill === 0) {
-    const fadeMs = ((durationMs - refillMs) * RESIDUE_FADE_FILL) / refilledFill;
-    keyframes[formatSelector(durationMs - fadeMs)] = getStyle(RESIDUE_FADE_FILL);
+  for (const edgeFill of [1 - EDGE_FILL, EDGE_FILL]) {
+    if (edgeFill >= refilledFill || edgeFill <= endFill) continue;
+    const remainingMs = ((durationMs - refillMs) * edgeFill) / refilledFill;
+    keyframes[formatSelector(durationMs - remainingMs)] = getStyle(edgeFill);
   }
-  keyframes.to = getStyle(endFill);
+  return { ...keyframes, to: getStyle(endFill) };
+}
 
-  // A constant level is an animation of 0 ms, because iOS can keep the last animated value when an
-  // animation is removed and the static style is unchanged.
+// A constant level is an animation of 0 ms. Removing the animation instead could leave its last
+// value on screen, because Reanimated restores the static style only on Android.
+function createAnimatedStyle(timeline, revision, getStyle) {
   return {
-    ...getStyle(startFill),
-    animationName: keyframes,
-    animationDuration: durationMs,
+    ...getStyle(timeline.startFill),
+    animationName: createKeyframes(timeline, revision, getStyle),
+    animationDuration: timeline.durationMs,
     animationTimingFunction: 'linear',
     animationFillMode: 'both',
   };

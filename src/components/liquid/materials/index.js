@@ -1,9 +1,11 @@
 import { memo } from 'react';
 
-import { HoneyBody, HoneyResidue } from './Honey';
-import { MercuryBody, MercuryResidue } from './Mercury';
-import { SandBody } from './Sand';
-import { WaterBody } from './Water';
+import { HoneyBody } from './HoneyBody';
+import { HoneyResidue } from './HoneyResidue';
+import { MercuryBody } from './MercuryBody';
+import { MercuryResidue } from './MercuryResidue';
+import { SandBody } from './SandBody';
+import { WaterBody } from './WaterBody';
 
 /** `Body` draws the surface and everything below it. `Residue` draws what is above the surface. */
 export const MATERIAL_COMPONENTS = {

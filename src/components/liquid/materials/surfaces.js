@@ -1,13 +1,13 @@
 // The outline of each material, as y for an x in scene units. The texture generator shares them.
 import { SCENE_WIDTH } from '../scene/geometry';
 
-/** The period of mercury's scrolling reflection. */
-export const MERCURY_TILE_WIDTH = 1.5 * SCENE_WIDTH;
+/** Wider than the scene, so that the reflection can drift. */
+export const MERCURY_REFLECTION_WIDTH = 1.5 * SCENE_WIDTH;
 
 export const WAVE_SHAPES = {
-  back: { meanY: -7, amplitude: 12, crestCount: 2, phase: 1.1 },
-  middle: { meanY: -2, amplitude: 15, crestCount: 1, phase: 3.6 },
-  front: { meanY: 8, amplitude: 14, crestCount: 1, phase: 0.4 },
+  back: { meanY: -1, amplitude: 12, crestCount: 2, phase: 1.1 },
+  middle: { meanY: 2, amplitude: 15, crestCount: 1, phase: 3.6 },
+  front: { meanY: 9, amplitude: 14, crestCount: 1, phase: 0.4 },
 };
 
 /** Returns 0 at the center of the scene and 1 at either wall. */
@@ -33,7 +33,7 @@ export function getHoneyNearEdgeY(x) {
 }
 
 export function getSandFarEdgeY(x) {
-  return 3 - 13 * getCenterDistance(x) ** 1.6 + 2.5 * Math.sin(x / 47) + Math.sin(x / 19);
+  return 5 - 13 * getCenterDistance(x) ** 1.6 + 2.5 * Math.sin(x / 47) + Math.sin(x / 19);
 }
 
 export function getSandNearEdgeY(x) {
@@ -43,5 +43,5 @@ export function getSandNearEdgeY(x) {
 
 export function getMercurySurfaceY(x) {
   const distance = Math.min(getCenterDistance(x), 1);
-  return 22 - 30 * Math.sqrt(1 - distance ** 5);
+  return 24 - 30 * Math.sqrt(1 - distance ** 5);
 }

@@ -1,3 +1,9 @@
+/** Spaces `styles` evenly from 0% to 100%. */
+export function createEvenKeyframes(styles) {
+  const lastIndex = styles.length - 1;
+  return Object.fromEntries(styles.map((style, index) => [`${(100 * index) / lastIndex}%`, style]));
+}
+
 /** Repeats `keyframes`. `phase` is the share of the first iteration that is already over. */
 export function createLoop(keyframes, durationMs, phase = 0) {
   return {
@@ -20,9 +26,9 @@ export function createScrollLoop(direction, durationMs) {
 }
 
 /** Eases from `startStyle` to `peakStyle` and back in `durationMs`. */
-export function createOscillationLoop(startStyle, peakStyle, durationMs) {
+export function createOscillationLoop(startStyle, peakStyle, durationMs, phase) {
   return {
-    ...createLoop({ from: startStyle, '50%': peakStyle, to: startStyle }, durationMs),
+    ...createLoop({ from: startStyle, '50%': peakStyle, to: startStyle }, durationMs, phase),
     animationTimingFunction: 'ease-in-out',
   };
 }

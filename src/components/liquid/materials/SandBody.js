@@ -41,13 +41,13 @@ const SLIDING_GROUPS = [0, 1 / 3, 2 / 3].map((phase, index) =>
       top: SAND_TOP,
       bottom: getSandNearEdgeY(CENTER_X),
       style: { transformOrigin: 'bottom' },
-      loop: createFadingLoop([{ scale: 1 }], [{ scale: 0.35 }], 5400, phase),
+      loop: createFadingLoop([{ scale: 1 }], [{ scale: 0.35 }], 7500, phase),
     },
     100 * index,
     22,
-    (across, down) => {
-      const x = 20 + 360 * across;
-      return [x, getSandFarEdgeY(x) * (1 - down) + (getSandNearEdgeY(x) - 2) * down];
+    (xRatio, yRatio) => {
+      const x = 20 + 360 * xRatio;
+      return [x, getSandFarEdgeY(x) * (1 - yRatio) + (getSandNearEdgeY(x) - 2) * yRatio];
     },
   ),
 );
@@ -61,16 +61,16 @@ const SINKING_GROUPS = [0, 1 / 2].map((phase, index) =>
       bottom: 300,
       loop: createFadingLoop(
         [{ translateY: '0%' }, { scaleX: 1 }],
-        [{ translateY: '30%' }, { scaleX: 0.45 }],
-        4200,
+        [{ translateY: '36%' }, { scaleX: 0.45 }],
+        6400,
         phase,
       ),
     },
     500 + 100 * index,
     36,
-    (across, down) => [
-      CENTER_X + (across - 0.5) * (18 + 56 * (1 - down) ** 2),
-      64 + 230 * down ** 2,
+    (xRatio, yRatio) => [
+      CENTER_X + (xRatio - 0.5) * (18 + 56 * (1 - yRatio) ** 2),
+      64 + 230 * yRatio ** 2,
     ],
   ),
 );
