@@ -65,7 +65,7 @@ export default function RoutineChooser({ storage, widgetInfo, onSave }) {
   return (
     <>
       <AppText variant="secondary" color="textSecondary" align="center">
-        One tap on the widget starts it.
+        Choose a routine to start with one tap.
       </AppText>
       {snapshot.routines.map((routine) => (
         <Card

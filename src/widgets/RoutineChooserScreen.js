@@ -25,7 +25,7 @@ export default function RoutineChooserScreen({ storage, widgetInfo, renderWidget
       <StatusBar style="auto" />
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
         <ScreenHeader
-          title="Choose a routine"
+          title="Widget"
           left={<IconButton label="Close" icon={CloseIcon} onPress={() => setResult('cancel')} />}
         />
         <ScreenScrollView>

@@ -11,7 +11,7 @@ import { LIGHT_THEME } from '../theme';
 import { FILL_PARENT, WIDGET_RADIUS } from './widgetFrame';
 
 const PLAY_BUTTON_SIZE = 42;
-const MIN_TWO_LINE_HEIGHT = 150;
+const MAX_COMPACT_SIZE = 150;
 
 /** The button is white in both color schemes, so its glyph takes the light theme's text color. */
 function buildPlayButtonSvg(materialId) {
@@ -25,7 +25,8 @@ function buildPlayButtonSvg(materialId) {
 
 /** Starts `routine`, a record of the widget snapshot. `width` and `height` are in dp. */
 export default function RoutineWidget({ routine, width, height, theme }) {
-  const styles = createStyles(theme, routine.materialId);
+  const isCompact = Math.min(width, height) <= MAX_COMPACT_SIZE;
+  const styles = createStyles(theme, routine.materialId, isCompact);
   // The library scales the bitmap to imageWidth by imageHeight before it crops, and tiles are square.
   const tileSize = Math.max(width, height);
 
@@ -47,19 +48,14 @@ export default function RoutineWidget({ routine, width, height, theme }) {
         <SvgWidget svg={buildPlayButtonSvg(routine.materialId)} style={styles.playButton} />
       </FlexWidget>
       <FlexWidget style={styles.textLayer}>
-        <TextWidget
-          text={routine.name}
-          maxLines={height >= MIN_TWO_LINE_HEIGHT ? 2 : 1}
-          truncate="END"
-          style={styles.name}
-        />
+        <TextWidget text={routine.name} maxLines={2} truncate="END" style={styles.name} />
         <TextWidget text={routine.summaryText} maxLines={1} truncate="END" style={styles.summary} />
       </FlexWidget>
     </OverlapWidget>
   );
 }
 
-function createStyles({ fonts, materials, spacing }, materialId) {
+function createStyles({ fonts, materials, spacing }, materialId, isCompact) {
   const { background, text } = materials[materialId];
   return {
     frame: {
@@ -69,7 +65,7 @@ function createStyles({ fonts, materials, spacing }, materialId) {
       backgroundColor: background,
     },
     textLayer: { ...FILL_PARENT, padding: spacing.gap },
-    name: { fontFamily: fonts.bold, fontSize: 17, color: text },
+    name: { fontFamily: fonts.bold, fontSize: isCompact ? 14 : 17, color: text },
     summary: { fontFamily: fonts.medium, fontSize: 12, color: text },
     buttonLayer: {
       ...FILL_PARENT,
