@@ -8,14 +8,14 @@ const QUANTITY_PATTERN = /^(\d+\.?\d*|\.\d+)\s*(h|hrs?|hours?|m|mins?|minutes?|s
 const MINUTES_AND_SECONDS_PATTERN = /^(\d+):(\d\d)$/;
 const SMALL_INCREMENT_SEC = 10;
 
-/** Converts full-width, Arabic and Persian digits, and a decimal comma, to ASCII. */
+/** Converts full-width, Arabic and Persian digits, and decimal separators, to ASCII. */
 function normalizeNumberText(text) {
   return (
     text
       .normalize('NFKC')
       // Both digit ranges start at a multiple of 16.
       .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => digit.charCodeAt(0) % 16)
-      .replace(',', '.')
+      .replace(/[,\u066B]/, '.')
       .trim()
       .toLowerCase()
   );
