@@ -66,13 +66,15 @@ function buildSessionAlerts(state, nowMs) {
 }
 
 /**
- * Returns every notification that should be pending, at most `state.maxPendingCount`.
+ * Returns every notification that should be pending, at most `state.maxPendingCount`. Session
+ * alerts use the slots that reminders leave, and are listed first because they fire sooner.
  *
  * `state` holds `activeSession`, `routines`, `schedules`, `settings`, `isPro`, `uses24HourClock`
  * and `maxPendingCount`. Each request has one of `fireAt` (epoch milliseconds), `repeatWeekly`
  * (`{ weekday, hour, minute }`, local time, ISO weekday) and `repeatDaily` (`{ hour, minute }`).
  */
 export function buildNotificationRequests(state, nowMs) {
-  const requests = [...buildReminders(state), ...buildSessionAlerts(state, nowMs)];
-  return requests.slice(0, state.maxPendingCount);
+  const reminders = buildReminders(state);
+  const maxAlertCount = state.maxPendingCount - reminders.length;
+  return [...buildSessionAlerts(state, nowMs).slice(0, maxAlertCount), ...reminders];
 }

@@ -1,8 +1,8 @@
 import { buildNotificationRequests } from '../domain/notificationRequests';
+import { combineCleanups } from '../utils/combineCleanups';
 import { createDebouncedTask } from '../utils/createDebouncedTask';
 import { createSerialSync } from '../utils/createSerialSync';
 import { logError } from '../utils/logError';
-import { combineCleanups } from '../utils/combineCleanups';
 
 const EDIT_DEBOUNCE_MS = 500;
 
@@ -11,9 +11,9 @@ export function startNotificationSubscriber(stores, { clock, notifier }) {
   /** The JSON of each request as it was last scheduled, by id. */
   const scheduledJsonById = new Map();
 
-  function listRequiredRequests() {
+  function listRequiredRequests(activeSession) {
     const state = {
-      activeSession: stores.session.getState().activeSession,
+      activeSession,
       routines: stores.routines.getState().routines,
       schedules: stores.routines.getState().schedules,
       settings: stores.settings.getState().settings,
@@ -24,22 +24,35 @@ export function startNotificationSubscriber(stores, { clock, notifier }) {
     return buildNotificationRequests(state, clock.getNowMs());
   }
 
+  /** A rejected request is retried by the next sync, and does not block the other requests. */
+  async function scheduleRequest(request) {
+    try {
+      await notifier.schedule(request);
+      scheduledJsonById.set(request.id, JSON.stringify(request));
+    } catch (error) {
+      logError(`schedule ${request.id}`, error);
+    }
+  }
+
   const syncNotifications = createSerialSync('syncNotifications', async () => {
     const permission = await stores.permission.getState().refreshPermission();
     if (permission === 'unknown') return;
 
     const pendingIds = await notifier.listScheduledIds();
-    const requests = permission === 'granted' ? listRequiredRequests() : [];
+    const { activeSession } = stores.session.getState();
+    const requests = permission === 'granted' ? listRequiredRequests(activeSession) : [];
 
     // Cancelling first keeps the pending count within maxPendingCount at every moment.
     const obsoleteIds = pendingIds.filter((id) => !requests.some((request) => request.id === id));
     if (obsoleteIds.length > 0) await notifier.cancel(obsoleteIds);
 
     for (const request of requests) {
-      const json = JSON.stringify(request);
-      if (pendingIds.includes(request.id) && scheduledJsonById.get(request.id) === json) continue;
-      await notifier.schedule(request);
-      scheduledJsonById.set(request.id, json);
+      // A session change queues another sync, which has to finish before the app is suspended.
+      if (stores.session.getState().activeSession !== activeSession) return;
+
+      const isUnchanged = scheduledJsonById.get(request.id) === JSON.stringify(request);
+      if (isUnchanged && pendingIds.includes(request.id)) continue;
+      await scheduleRequest(request);
     }
   });
   const editSync = createDebouncedTask(syncNotifications, EDIT_DEBOUNCE_MS);
