@@ -3,8 +3,9 @@ import { Platform } from 'react-native';
 
 import { CHIME_PACK_NAMES } from '../domain/catalog';
 
+export const VIBRATION_PATTERN_MS = [0, 120];
+
 const CHANNEL_VERSION = 1;
-const VIBRATION_PATTERN_MS = [0, 120];
 const CATEGORY_NAMES = {
   reminder: 'Reminders',
   step: 'Step changes',
@@ -30,6 +31,7 @@ export async function ensureChannel({ category, sound, vibrate }) {
     importance: Notifications.AndroidImportance.HIGH,
     lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
     showBadge: false,
+    // null selects no sound. An omitted key would select the system's default sound.
     sound,
     enableVibrate: vibrate,
     vibrationPattern: vibrate ? VIBRATION_PATTERN_MS : null,

@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { PLAYER_LINK } from '../domain/links';
 import { MS_PER_SECOND } from '../domain/time';
-import { ensureChannel } from './notificationChannels';
+import { ensureChannel, VIBRATION_PATTERN_MS } from './notificationChannels';
 
 const IOS_MAX_PENDING_COUNT = 64;
 // AlarmManager throws when an app sets more than 500 alarms.
@@ -14,10 +15,17 @@ function isReminder(notification) {
   return notification.request.content.data?.category === 'reminder';
 }
 
-/** Android 13 reports 'denied' before the first prompt, so `canAskAgain` decides. */
-function mapPermission({ status, canAskAgain }) {
+function isSessionAlert(notification) {
+  return notification.request.content.data?.link === PLAYER_LINK;
+}
+
+/**
+ * Android 13 reports 'denied' before the first prompt, so `canAskAgain` decides. It also reports
+ * 'denied' with `granted` when notifications are disabled, which no prompt changes.
+ */
+function mapPermission({ status, granted, canAskAgain }) {
   if (status === 'granted') return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 async function getPermission() {
@@ -35,19 +43,21 @@ function buildTrigger({ fireAt, repeatWeekly, repeatDaily }) {
   const { DAILY, DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
   if (repeatDaily) return { type: DAILY, ...repeatDaily };
   // ISO numbers Monday 1; expo-notifications numbers Sunday 1.
-  if (repeatWeekly)
+  if (repeatWeekly) {
     return { type: WEEKLY, ...repeatWeekly, weekday: (repeatWeekly.weekday % 7) + 1 };
+  }
   // iOS truncates the date to seconds. Rounding up keeps the alert after the boundary.
   return { type: DATE, date: Math.ceil(fireAt / MS_PER_SECOND) * MS_PER_SECOND };
 }
 
 /** Schedules a request from buildNotificationRequests, replacing any with the same id. */
 async function schedule(request) {
-  const { id, title, body, category, link, sound, fireAt } = request;
+  const { id, title, body, category, link, sound, vibrate, fireAt } = request;
   // The library resolves on Android even without permission.
   const permission = await getPermission();
-  if (permission !== 'granted')
+  if (permission !== 'granted') {
     throw new Error(`Cannot schedule ${id}: permission is ${permission}`);
+  }
 
   // A date this close can be in the past when the system sees it, which iOS rejects.
   if (fireAt !== undefined && fireAt - Date.now() < MIN_LEAD_TIME_MS) {
@@ -62,6 +72,8 @@ async function schedule(request) {
       body,
       data: { category, link },
       sound: sound ?? false,
+      // On Android, content with no sound and no pattern suppresses its channel's vibration.
+      ...(vibrate && { vibrate: VIBRATION_PATTERN_MS }),
       interruptionLevel: category === 'reminder' ? 'active' : 'timeSensitive',
     },
     trigger: { ...buildTrigger(request), channelId: await ensureChannel(request) },
@@ -80,7 +92,7 @@ async function listScheduledIds() {
 /** Removes delivered session alerts from the notification center. */
 async function dismissSessionAlerts() {
   const notifications = await Notifications.getPresentedNotificationsAsync();
-  const alerts = notifications.filter((notification) => !isReminder(notification));
+  const alerts = notifications.filter(isSessionAlert);
   await Promise.all(
     alerts.map((alert) => Notifications.dismissNotificationAsync(alert.request.identifier)),
   );
