@@ -12,13 +12,16 @@ export function useRoutineLauncher() {
   return useCallback(
     (routineId) => {
       const { routine, steps } = getRoutineBundle(stores.routines.getState(), routineId);
+      const { advanceSession, startSession } = stores.session.getState();
+      // A session holds snapshots, so it stays active after its routine's steps are deleted.
+      const isActive = advanceSession()?.routineId === routineId;
       if (!routine) {
         navigation.navigate('Tabs', { screen: 'Routines' }, { pop: true });
         stores.toast.getState().showToast({ message: 'That routine isn’t here anymore.' });
-      } else if (steps.length === 0) {
+      } else if (steps.length === 0 && !isActive) {
         navigation.navigate('Editor', { routineId }, { pop: true });
       } else {
-        stores.session.getState().startSession(routineId);
+        startSession(routineId);
         navigation.navigate('Player', undefined, { pop: true });
       }
     },
