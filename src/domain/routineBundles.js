@@ -1,13 +1,15 @@
 // `collections` is `{ routines, steps, schedules }`: three flat arrays, as they are stored.
 // A bundle is `{ routine, steps, schedule }`: one routine with the records that belong to it.
 import { DEFAULT_CHIME_PACK_ID } from './catalog';
-import { normalizeName } from './names';
+import { MAX_NAME_LENGTH, truncateName } from './names';
 import { assignSortIndexes, insertRecord, removeRecord } from './records';
 import { findRoutine, findSchedule, listRoutineSteps, sortByIndex } from './routineQueries';
 import { updateSchedule } from './schedules';
 import { formatTimestamp } from './time';
 
 export const EMPTY_COLLECTIONS = { routines: [], steps: [], schedules: [] };
+
+const COPY_SUFFIX = ' copy';
 
 /** `definition.steps` holds `{ name, durationSec }` in order. */
 export function createRoutineBundle(definition, createId, nowMs) {
@@ -34,7 +36,8 @@ export function createRoutineBundle(definition, createId, nowMs) {
 
 /** Returns a copy of `bundle` with new ids and its reminder off. */
 export function copyRoutineBundle({ routine, steps, schedule }, materialId, createId, nowMs) {
-  const name = normalizeName(`${routine.name} copy`);
+  const baseName = truncateName(routine.name, MAX_NAME_LENGTH - COPY_SUFFIX.length);
+  const name = baseName.trimEnd() + COPY_SUFFIX;
   const definition = { name, materialId, chimePackId: routine.chimePackId, steps };
   const copy = createRoutineBundle(definition, createId, nowMs);
   if (!schedule) return copy;

@@ -18,7 +18,7 @@ import {
   NEW_ROUTINE_NAME,
   NEW_STEP_FIELDS,
 } from '../domain/routineEdits';
-import { findSchedule, listRoutineSteps } from '../domain/routineQueries';
+import { findRoutine, findSchedule, listRoutineSteps } from '../domain/routineQueries';
 import {
   applyReminderLimit,
   DEFAULT_SCHEDULE_FIELDS,
@@ -36,12 +36,13 @@ export function createRoutineStore(stores, { clock, ids, notifier }) {
   return createStore((set, get) => {
     const { showToast, showUndoToast } = stores.toast.getState();
 
-    function commitEdit(collections) {
-      set({ ...collections, draftRoutineId: null });
+    function commitEdit(routineId, collections) {
+      const { draftRoutineId } = get();
+      set({ ...collections, draftRoutineId: draftRoutineId === routineId ? null : draftRoutineId });
     }
 
     function transformSteps(routineId, transform) {
-      commitEdit(editSteps(get(), routineId, transform, clock.getNowMs()));
+      commitEdit(routineId, editSteps(get(), routineId, transform, clock.getNowMs()));
     }
 
     /** Returns false at the step limit. */
@@ -108,14 +109,14 @@ export function createRoutineStore(stores, { clock, ids, notifier }) {
         const bundle = getRoutineBundle(get(), routineId);
         const materialId = getNewRoutineMaterialId(bundle.routine.materialId);
         const copy = copyRoutineBundle(bundle, materialId, ids.createId, clock.getNowMs());
-        commitEdit(insertRoutineBundle(get(), copy, bundle.routine.sortIndex + 1));
+        commitEdit(routineId, insertRoutineBundle(get(), copy, bundle.routine.sortIndex + 1));
         showToast({ message: `${bundle.routine.name} duplicated` });
         return copy.routine.id;
       },
 
       deleteRoutine(routineId) {
         const bundle = getRoutineBundle(get(), routineId);
-        commitEdit(removeRoutineBundle(get(), routineId));
+        commitEdit(routineId, removeRoutineBundle(get(), routineId));
         showUndoToast(`${bundle.routine.name} deleted`, () =>
           get().replaceCollections(insertRoutineBundle(get(), bundle, bundle.routine.sortIndex)),
         );
@@ -125,7 +126,7 @@ export function createRoutineStore(stores, { clock, ids, notifier }) {
         set(insertRoutineBundle(get(), getRoutineBundle(get(), routineId), toIndex)),
 
       updateRoutine: (routineId, changes) =>
-        commitEdit(editRoutine(get(), routineId, changes, clock.getNowMs())),
+        commitEdit(routineId, editRoutine(get(), routineId, changes, clock.getNowMs())),
 
       addStep(routineId) {
         const sortIndex = listRoutineSteps(get().steps, routineId).length;
@@ -146,8 +147,13 @@ export function createRoutineStore(stores, { clock, ids, notifier }) {
         showUndoToast(`${step.name} deleted`, () => insertStep(step));
       },
 
-      /** Returns false, and changes nothing, when the result exceeds the phone's reminder limit. */
+      /**
+       * Returns false, and changes nothing, when the result exceeds the phone's reminder limit, or
+       * when the routine was removed while the permission request was pending.
+       */
       changeSchedule(routineId, changes) {
+        if (!findRoutine(get().routines, routineId)) return false;
+
         const schedule = findSchedule(get().schedules, routineId) ?? {
           id: ids.createId(),
           routineId,
@@ -160,7 +166,7 @@ export function createRoutineStore(stores, { clock, ids, notifier }) {
         );
         if (!isWithinReminderLimit(collections.schedules, notifier.maxPendingCount)) return false;
 
-        commitEdit(collections);
+        commitEdit(routineId, collections);
         return true;
       },
     };

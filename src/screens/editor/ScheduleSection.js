@@ -35,6 +35,7 @@ export default function ScheduleSection({ routineId }) {
   const totalSec = useRoutineStore((state) =>
     getTotalDurationSec(listRoutineSteps(state.steps, routineId)),
   );
+  const [isRequestingPermission, setIsRequestingPermission] = useState(false);
   const [wasPermissionRefused, setWasPermissionRefused] = useState(false);
   const [wasLimitReached, setWasLimitReached] = useState(false);
   const [isTimePickerOpen, setIsTimePickerOpen] = useState(false);
@@ -52,12 +53,20 @@ export default function ScheduleSection({ routineId }) {
   }
 
   async function enableReminder() {
+    setIsRequestingPermission(true);
     const isGranted = (await requestPermission()) === 'granted';
+    setIsRequestingPermission(false);
     setWasPermissionRefused(!isGranted);
     if (!isGranted) return;
 
     const { weekdays } = schedule.weekdays.length > 0 ? schedule : DEFAULT_SCHEDULE_FIELDS;
     changeSchedule({ enabled: true, weekdays });
+  }
+
+  function handleSwitchChange(shouldEnable) {
+    if (isRequestingPermission) return;
+    if (shouldEnable) enableReminder();
+    else changeSchedule({ enabled: false });
   }
 
   function openTimePicker() {
@@ -71,8 +80,8 @@ export default function ScheduleSection({ routineId }) {
         <View>
           <SwitchRow
             label="Remind me"
-            value={isOn}
-            onValueChange={isOn ? () => changeSchedule({ enabled: false }) : enableReminder}
+            value={isOn || isRequestingPermission}
+            onValueChange={handleSwitchChange}
           />
           {needsPermission && (
             <Notice
