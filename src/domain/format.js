@@ -59,6 +59,15 @@ export function formatCountdown(remainingMs, stepTotalMs) {
   return stepTotalMs >= MS_PER_HOUR ? `${hour}:${minutesAndSeconds}` : minutesAndSeconds;
 }
 
+/** Like formatDuration, but "1:30" where that would give both minutes and seconds. */
+export function formatCompactDuration(totalSec) {
+  const hasMinutesAndSeconds = totalSec > SECONDS_PER_MINUTE && totalSec % SECONDS_PER_MINUTE > 0;
+  if (!hasMinutesAndSeconds) return formatDuration(totalSec);
+
+  const totalMs = totalSec * MS_PER_SECOND;
+  return formatCountdown(totalMs, totalMs).replace(/^0/, '');
+}
+
 /** "7:57 AM" or "07:57", in the local time zone. */
 export function formatClockTime(timeMs, uses24HourClock) {
   return format(timeMs, uses24HourClock ? 'HH:mm' : 'h:mm a');

@@ -19,7 +19,10 @@ export default function SortableList({ ids, renderItem, rowGap = 0, scrollViewRe
       rowGap={rowGap}
       scrollableRef={scrollViewRef}
       overDrag="vertical"
+      autoScrollActivationOffset={120}
       dragActivationDelay={0}
+      // With the default, a finger that is already moving cancels the drag.
+      dragActivationFailOffset={Infinity}
       enableActiveItemSnap={false}
       activeItemScale={1.02}
       activeItemShadowOpacity={0.15}

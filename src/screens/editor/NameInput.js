@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '../../components/ui';
 import { MAX_NAME_LENGTH, normalizeName, truncateName } from '../../domain/names';
@@ -11,13 +11,22 @@ const LIMIT_NOTE = `Names hold up to ${MAX_NAME_LENGTH} characters.`;
 
 /**
  * Reports a valid name on every keystroke. While the field is blank it reports, and shows as its
- * placeholder, the name from before the edit. `isNew` opens it focused and empty.
+ * placeholder, the name from before the edit. Focus empties a field that holds `defaultName`.
  */
-export default function NameInput({ label, name, isNew = false, isFilled = false, onChangeName }) {
+export default function NameInput({
+  label,
+  name,
+  defaultName,
+  autoFocus = false,
+  isFilled = false,
+  onChangeName,
+}) {
   const styles = useStyles(createStyles);
   const { colors, colorScheme, maxFontScale } = useTheme();
+  const initialEdit = { text: name === defaultName ? '' : name, initialName: name };
   // null while the field is not being edited.
-  const [edit, setEdit] = useState(isNew ? { text: '', initialName: name } : null);
+  const [edit, setEdit] = useState(autoFocus ? initialEdit : null);
+  const textStyle = [styles.text, isFilled && styles.filledText];
   useAnnouncement(edit?.isTruncated && LIMIT_NOTE);
 
   function handleChangeText(typedText) {
@@ -31,22 +40,32 @@ export default function NameInput({ label, name, isNew = false, isFilled = false
 
   return (
     <View style={styles.container}>
-      <TextInput
-        aria-label={label}
-        value={edit?.text ?? name}
-        placeholder={name}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
-        keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={maxFontScale.content}
-        autoFocus={isNew}
-        autoComplete="off"
-        enterKeyHint="done"
-        onFocus={() => setEdit(edit ?? { text: name, initialName: name })}
-        onChangeText={handleChangeText}
-        onBlur={() => setEdit(null)}
-        style={[styles.input, isFilled && styles.filledInput, edit && styles.focusedInput]}
-      />
+      <View style={[styles.frame, isFilled && styles.filledFrame, edit && styles.focusedFrame]}>
+        {/* An invisible copy of the text sizes the frame, so that a long name wraps. */}
+        <AppText aria-hidden style={[textStyle, styles.sizingText]}>
+          {edit?.text || name}
+        </AppText>
+        <TextInput
+          aria-label={label}
+          value={edit?.text ?? name}
+          placeholder={name}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accent}
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={maxFontScale.content}
+          autoFocus={autoFocus}
+          autoComplete="off"
+          enterKeyHint="done"
+          multiline
+          blurOnSubmit
+          scrollEnabled={false}
+          onFocus={() => setEdit(initialEdit)}
+          onChangeText={handleChangeText}
+          onSubmitEditing={() => Keyboard.dismiss()}
+          onBlur={() => setEdit(null)}
+          style={[StyleSheet.absoluteFill, textStyle, styles.input]}
+        />
+      </View>
       {edit?.isTruncated && (
         <AppText variant="caption" color="textSecondary" style={styles.note}>
           {LIMIT_NOTE}
@@ -56,29 +75,16 @@ export default function NameInput({ label, name, isNew = false, isFilled = false
   );
 }
 
-function createStyles({ colors, fonts, radius, touchTarget, typography }) {
+function createStyles({ colors, radius, typography }) {
   return StyleSheet.create({
     container: { flexGrow: 1, flexShrink: 1 },
-    input: {
-      minHeight: touchTarget,
-      paddingHorizontal: 6,
-      paddingVertical: 0,
-      borderWidth: 1.5,
-      borderColor: 'transparent',
-      borderRadius: radius.inset,
-      outlineWidth: 0,
-      outlineStyle: 'solid',
-      fontFamily: fonts.semiBold,
-      fontSize: typography.body.fontSize,
-      color: colors.text,
-    },
-    filledInput: {
-      minHeight: 48,
-      paddingHorizontal: 14,
-      borderRadius: radius.control,
-      backgroundColor: colors.inputBackground,
-    },
-    focusedInput: { borderColor: colors.link },
+    frame: { borderWidth: 1.5, borderColor: 'transparent', borderRadius: radius.inset },
+    filledFrame: { borderRadius: radius.control, backgroundColor: colors.inputBackground },
+    focusedFrame: { borderColor: colors.link },
+    text: { ...typography.bodyStrong, paddingHorizontal: 6, paddingTop: 11, paddingBottom: 11 },
+    filledText: { paddingHorizontal: 14 },
+    sizingText: { opacity: 0 },
+    input: { overflow: 'hidden', outlineWidth: 0, outlineStyle: 'solid', color: colors.text },
     note: { paddingHorizontal: 8, paddingTop: 4 },
   });
 }

@@ -12,6 +12,7 @@ import {
   TrashIcon,
 } from '../../components/ui';
 import { canCreateRoutine } from '../../domain/access';
+import { NEW_ROUTINE_NAME } from '../../domain/routineEdits';
 import { findRoutine } from '../../domain/routineQueries';
 import { useIsPro, useRoutineStore, useStores } from '../../hooks/useAppContext';
 import { useContentStyle } from '../../hooks/useContentStyle';
@@ -62,7 +63,8 @@ export default function RoutineForm({ routineId, isNew }) {
         <NameInput
           label="Routine name"
           name={name}
-          isNew={isNew}
+          defaultName={NEW_ROUTINE_NAME}
+          autoFocus={isNew}
           isFilled
           onChangeName={(newName) => updateRoutine(routineId, { name: newName })}
         />

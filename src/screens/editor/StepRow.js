@@ -3,7 +3,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Divider, DragHandle, FixedText, TrashIcon } from '../../components/ui';
-import { formatDuration, formatSpokenDuration } from '../../domain/format';
+import { formatCompactDuration, formatSpokenDuration } from '../../domain/format';
+import { NEW_STEP_FIELDS } from '../../domain/routineEdits';
 import { useRoutineStore, useStores } from '../../hooks/useAppContext';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
@@ -60,12 +61,13 @@ function StepRow({ stepId, index, stepCount, isNew, onEditDuration }) {
           <NameInput
             label={`${stepLabel} name`}
             name={step.name}
-            isNew={isNew}
+            defaultName={NEW_STEP_FIELDS.name}
+            autoFocus={isNew}
             onChangeName={(name) => updateStep(step, { name })}
           />
           <ValueButton
             aria-label={`${stepLabel} duration, ${formatSpokenDuration(step.durationSec)}`}
-            text={formatDuration(step.durationSec)}
+            text={formatCompactDuration(step.durationSec)}
             onPress={() => onEditDuration(step)}
             style={styles.durationButton}
           />

@@ -8,7 +8,8 @@ import { formatCount } from '../../domain/format';
 import { useTheme } from '../../hooks/useTheme';
 
 const MAX_BAR_COUNT = 6;
-const BAR_WIDTH = 30;
+const MAX_BAR_WIDTH = 56;
+const BAR_WIDTH_FRACTION = 0.56;
 const CHART_HEIGHT = 108;
 /** Leaves room for the count above the tallest bar. */
 const HEADROOM_FACTOR = 1.25;
@@ -23,7 +24,9 @@ export default function WeeklyChart({ weeks }) {
   const { colors } = useTheme();
   const [chartWidth, setChartWidth] = useState(0);
   const shownWeeks = weeks.slice(-MAX_BAR_COUNT);
-  const spacing = chartWidth / shownWeeks.length - BAR_WIDTH;
+  const columnWidth = chartWidth / shownWeeks.length;
+  const barWidth = Math.min(columnWidth * BAR_WIDTH_FRACTION, MAX_BAR_WIDTH);
+  const spacing = columnWidth - barWidth;
   const description = shownWeeks
     .map((week) => `Week of ${formatWeekStart(week)}, ${formatCount(week.sessionCount, 'session')}`)
     .join('. ');
@@ -49,7 +52,7 @@ export default function WeeklyChart({ weeks }) {
       aria-label={description}
       onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
     >
-      <View style={styles.plot}>
+      <View style={[styles.plot, { marginLeft: spacing / 2 }]}>
         {chartWidth > 0 && (
           <BarChart
             data={bars}
@@ -57,10 +60,10 @@ export default function WeeklyChart({ weeks }) {
             height={CHART_HEIGHT}
             maxValue={Math.max(...bars.map((bar) => bar.value)) * HEADROOM_FACTOR}
             minHeight={8}
-            barWidth={BAR_WIDTH}
+            barWidth={barWidth}
             barBorderRadius={8}
             spacing={spacing}
-            initialSpacing={spacing / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
             yAxisExtraHeight={0}

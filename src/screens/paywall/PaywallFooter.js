@@ -8,8 +8,8 @@ import TextLink from './TextLink';
 
 const BUSY_LABELS = { purchase: 'Waiting for the store', restore: 'Restoring' };
 
-/** The purchase button and renewal terms of `plan`, if there is one, above the legal links. */
-export default function PaywallFooter({ plan, activeOperation, onPurchase }) {
+/** The purchase button and renewal terms of `plan`, or a Done button, above the legal links. */
+export default function PaywallFooter({ plan, activeOperation, onPurchase, onDone }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
 
@@ -27,6 +27,7 @@ export default function PaywallFooter({ plan, activeOperation, onPurchase }) {
           </FixedText>
         </>
       )}
+      {onDone && <Button label="Done" onPress={onDone} />}
       <View style={styles.links}>
         <TextLink label="Terms" onPress={() => navigation.navigate('Terms')} />
         <TextLink label="Privacy" onPress={() => navigation.navigate('Privacy')} />

@@ -1,36 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import {
-  AppText,
-  CloseIcon,
-  ClockIcon,
-  IconButton,
-  Notice,
-  Screen,
-  Spinner,
-  Wordmark,
-} from '../../components/ui';
-import { BILLING_RESULT_MESSAGES } from '../../domain/billingText';
+import { ClockIcon, CloseIcon, IconButton, Notice, Screen, Wordmark } from '../../components/ui';
 import { useEntitlementStore } from '../../hooks/useAppContext';
 import { useContentStyle } from '../../hooks/useContentStyle';
 import PaywallFooter from './PaywallFooter';
-import PlanOption from './PlanOption';
+import PlanList from './PlanList';
 import ProBenefits from './ProBenefits';
 import ProStatus from './ProStatus';
 import TextLink from './TextLink';
 import { usePlans } from './usePlans';
 
-/** A subscriber can still move to lifetime. */
-function listOfferedPlans(plans, { isPro, plan: ownedPlanId }) {
-  if (!isPro) return plans;
-  return plans.filter((plan) => plan.id === 'lifetime' && ownedPlanId !== 'lifetime');
-}
+/** In a shorter window the benefits would push the plans out of view, so the plans come first. */
+const MIN_WINDOW_HEIGHT_FOR_BENEFITS_FIRST = 760;
 
 export default function PaywallScreen({ navigation }) {
   const contentStyle = useContentStyle();
   const isFocused = useIsFocused();
+  const { height } = useWindowDimensions();
   const {
     entitlement,
     activeOperation,
@@ -44,7 +32,11 @@ export default function PaywallScreen({ navigation }) {
   const [selectedPlanId, setSelectedPlanId] = useState('yearly');
 
   const { isPro } = entitlement;
-  const offeredPlans = listOfferedPlans(plans, entitlement);
+  const isSwitchingToLifetime =
+    isPro && entitlement.plan !== 'lifetime' && selectedPlanId === 'lifetime';
+  const areBenefitsFirst = !isPro && height >= MIN_WINDOW_HEIGHT_FOR_BENEFITS_FIRST;
+  const showsPlans = !isPro || isSwitchingToLifetime;
+  const offeredPlans = isPro ? plans.filter((plan) => plan.id === 'lifetime') : plans;
   const selectedPlan = offeredPlans.find((plan) => plan.id === selectedPlanId) ?? offeredPlans[0];
 
   // Closing Paywall abandons the gated action. A purchase in progress still grants Pro.
@@ -68,48 +60,43 @@ export default function PaywallScreen({ navigation }) {
       }
       footer={
         <PaywallFooter
-          plan={selectedPlan}
+          plan={showsPlans ? selectedPlan : undefined}
+          onDone={showsPlans ? undefined : navigation.goBack}
           activeOperation={activeOperation}
           onPurchase={() => purchasePlan(selectedPlan.id)}
         />
       }
     >
       <ScrollView tabIndex={0} contentContainerStyle={[contentStyle, styles.content]}>
-        {isPro && <ProStatus entitlement={entitlement} />}
+        {isPro && (
+          <ProStatus
+            entitlement={entitlement}
+            onSwitchToLifetime={
+              isSwitchingToLifetime ? undefined : () => setSelectedPlanId('lifetime')
+            }
+          />
+        )}
+        {isSwitchingToLifetime && (
+          <Notice message="Buying Lifetime doesn’t end your subscription. Cancel it under Manage subscription." />
+        )}
         {isPurchasePending && (
           <Notice
             icon={ClockIcon}
             message="Your purchase is waiting for approval. It takes effect by itself once approved."
           />
         )}
-        <ProBenefits />
-        {!isPro && status === 'loading' && <Spinner label="Loading plans" />}
-        {!isPro && status === 'unavailable' && (
-          <Notice
-            message={BILLING_RESULT_MESSAGES.unavailable}
-            actionLabel="Try again"
-            onAction={reloadPlans}
+        {areBenefitsFirst && <ProBenefits />}
+        {showsPlans && (
+          <PlanList
+            status={status}
+            plans={offeredPlans}
+            selectedPlan={selectedPlan}
+            isDisabled={activeOperation !== null}
+            onSelect={setSelectedPlanId}
+            onRetry={reloadPlans}
           />
         )}
-        {selectedPlan && (
-          <View role="radiogroup" aria-label="Plans" style={styles.plans}>
-            {offeredPlans.map((plan) => (
-              <PlanOption
-                key={plan.id}
-                plan={plan}
-                isSelected={plan === selectedPlan}
-                disabled={activeOperation !== null}
-                onPress={() => setSelectedPlanId(plan.id)}
-              />
-            ))}
-          </View>
-        )}
-        {isPro && selectedPlan && (
-          <AppText variant="secondary" color="textSecondary">
-            Buying Lifetime doesn’t end your subscription. Cancel it under Manage subscription
-            first.
-          </AppText>
-        )}
+        {!areBenefitsFirst && <ProBenefits />}
       </ScrollView>
     </Screen>
   );
@@ -117,5 +104,4 @@ export default function PaywallScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 8 },
-  plans: { gap: 8 },
 });

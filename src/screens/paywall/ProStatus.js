@@ -5,8 +5,9 @@ import { formatOwnedPlan } from '../../domain/billingText';
 import { useServices } from '../../hooks/useAppContext';
 import { logError } from '../../utils/logError';
 
-export default function ProStatus({ entitlement }) {
+export default function ProStatus({ entitlement, onSwitchToLifetime }) {
   const { links } = useServices();
+  const isSubscription = entitlement.plan !== 'lifetime';
 
   function openSubscriptionSettings() {
     links.openSubscriptionSettings().catch((error) => logError('openSubscriptionSettings', error));
@@ -18,12 +19,15 @@ export default function ProStatus({ entitlement }) {
         <IconCircle icon={CheckIcon} variant="accent" />
         <TextPair title="You have Tidestep Pro" detail={formatOwnedPlan(entitlement)} />
       </View>
-      {entitlement.plan !== 'lifetime' && (
+      {isSubscription && (
         <Button
           variant="secondary"
           label="Manage subscription"
           onPress={openSubscriptionSettings}
         />
+      )}
+      {isSubscription && onSwitchToLifetime && (
+        <Button variant="text" label="Switch to Lifetime" onPress={onSwitchToLifetime} />
       )}
     </Card>
   );

@@ -4,6 +4,7 @@ import { FixedText, StorageNotices, Toast } from '../../components/ui';
 import { formatDuration } from '../../domain/format';
 import { getNextStep } from '../../domain/sessionQueries';
 import CurrentStep from './CurrentStep';
+import NamedDuration from './NamedDuration';
 import PlayerControls from './PlayerControls';
 import PlayerHeader from './PlayerHeader';
 import { usePlayerColors } from './usePlayerColors';
@@ -19,19 +20,20 @@ export default function ActivePlayer({ session, onMinimize }) {
       <CurrentStep session={session} />
       <Toast />
       <View style={styles.nextStep}>
-        <FixedText variant="bodyMedium" align="center" numberOfLines={2} style={textStyle}>
-          {nextStep ? (
-            <>
-              Next:{' '}
-              <FixedText variant="button" style={textStyle}>
-                {nextStep.nameSnapshot}
-              </FixedText>{' '}
-              · {formatDuration(nextStep.plannedSec)}
-            </>
-          ) : (
-            'Last step'
-          )}
-        </FixedText>
+        {nextStep ? (
+          <NamedDuration
+            prefix="Next:"
+            name={nextStep.nameSnapshot}
+            duration={formatDuration(nextStep.plannedSec)}
+            variant="bodyMedium"
+            nameVariant="button"
+            textStyle={textStyle}
+          />
+        ) : (
+          <FixedText variant="bodyMedium" align="center" style={textStyle}>
+            Last step
+          </FixedText>
+        )}
       </View>
       <PlayerControls session={session} />
     </>

@@ -7,7 +7,6 @@ import {
   Card,
   CheckIcon,
   Divider,
-  FixedText,
   IconCircle,
   OutcomeIcon,
   StorageNotices,
@@ -17,6 +16,7 @@ import { formatElapsedTime } from '../../domain/format';
 import { formatOutcomeCounts } from '../../domain/history';
 import { getElapsedSec, listCompletedSteps } from '../../domain/sessionQueries';
 import { useStyles } from '../../hooks/useStyles';
+import NamedDuration from './NamedDuration';
 import PermissionNote from './PermissionNote';
 
 const MIN_WINDOW_HEIGHT_FOR_ICON = 700;
@@ -57,9 +57,12 @@ export default function FinishCard({ session, onDismiss }) {
         <AppText role="heading" variant="display" align="center" allowFontScaling={false}>
           That counts.
         </AppText>
-        <FixedText color="textSecondary" align="center">
-          {session.routineNameSnapshot} · {formatElapsedTime(getElapsedSec(session))}
-        </FixedText>
+        <NamedDuration
+          name={session.routineNameSnapshot}
+          duration={formatElapsedTime(getElapsedSec(session))}
+          variant="body"
+          textStyle={styles.subtitle}
+        />
       </View>
       <View style={styles.cardArea}>
         <Card style={styles.card}>
@@ -90,15 +93,16 @@ export default function FinishCard({ session, onDismiss }) {
   );
 }
 
-function createStyles({ row, spacing, splitRow }) {
+function createStyles({ colors, row, spacing, splitRow }) {
   return StyleSheet.create({
     heading: { gap: 4, paddingHorizontal: spacing.page, paddingTop: 16, paddingBottom: '6%' },
     icon: { alignSelf: 'center', marginTop: '8%', marginBottom: 16 },
+    subtitle: { color: colors.textSecondary },
     cardArea: { flex: 1, paddingHorizontal: spacing.page, paddingBottom: 10 },
     card: { flexShrink: 1, gap: spacing.gap, padding: 18, borderRadius: 22 },
     cardContent: { gap: spacing.gap },
-    stepRow: { ...row, gap: 12 },
+    stepRow: { ...row, gap: 12, paddingVertical: 8 },
     stepText: { ...splitRow, flex: 1 },
-    stepName: { flexShrink: 1, maxWidth: '100%' },
+    stepName: { flexBasis: 130, flexGrow: 1, flexShrink: 1, minWidth: 0 },
   });
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import {
@@ -45,7 +46,13 @@ export default function RoutinesScreen({ navigation }) {
       <Screen
         title="Reorder"
         right={
-          <IconButton label="Done" icon={CheckIcon} variant="accent" onPress={stopReordering} />
+          <IconButton
+            label="Done"
+            icon={CheckIcon}
+            variant="accent"
+            onPress={stopReordering}
+            style={styles.doneButton}
+          />
         }
       >
         <ReorderList routineIds={routineIds} onClose={stopReordering} />
@@ -92,3 +99,5 @@ export default function RoutinesScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ doneButton: { marginRight: 8 } });
