@@ -8,7 +8,8 @@ import {
   smoothStep,
 } from './shading.mjs';
 
-const { getCenterDistance, getHoneyFarEdgeY, getHoneyNearEdgeY } = surfaces;
+const { getCenterDistance, SURFACE_AMPLITUDE } = geometry;
+const { getHoneyFarEdgeY, getHoneyNearEdgeY } = surfaces;
 
 // Each fold is a translucent sheet that sags by `sag` around `centerX`.
 const FOLDS = [
@@ -43,7 +44,7 @@ function shadeFolds(x, y, palette) {
 function shadeTopFace(x, position, palette) {
   const reflection = sampleGaussian(0.55, 0.3, position) * sampleGaussian(240, 120, x);
   const color = getHoneyColor(palette, 0.52 - 0.3 * position - 0.4 * reflection);
-  const specular = sampleGaussian(0.5, 0.07, position) * sampleGaussian(262, 44, x);
+  const specular = smoothStep(0.07, 0.02, Math.abs(position - 0.5)) * sampleGaussian(262, 44, x);
   return mixColors(color, palette.highlight, 0.85 * specular);
 }
 
@@ -58,7 +59,7 @@ function shadeRim(x, y, palette) {
 
   const depth = y - nearY;
   const wall = getCenterDistance(x) ** 6;
-  const lip = Math.max(Math.exp(-depth / 30), smoothStep(90, geometry.SURFACE_AMPLITUDE + 2, y));
+  const lip = Math.max(Math.exp(-depth / 30), smoothStep(90, SURFACE_AMPLITUDE + 2, y));
   const glossFade = smoothStep(30, 90, depth) * smoothStep(720, 120, depth);
   const wallThickness = 0.6 * wall ** 0.6 * smoothStep(-60, 120, depth);
   const color = getHoneyColor(palette, 0.36 + 0.42 * Math.exp(-depth / 20) + wallThickness);

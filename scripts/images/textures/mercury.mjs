@@ -9,8 +9,8 @@ import {
   smoothStep,
 } from './shading.mjs';
 
-const { getCenterDistance, getMercurySurfaceY, MERCURY_REFLECTION_WIDTH } = surfaces;
-const { SCENE_BOTTOM, SCENE_WIDTH } = geometry;
+const { getMercurySurfaceY, MERCURY_REFLECTION_WIDTH } = surfaces;
+const { getCenterDistance, SCENE_BOTTOM, SCENE_WIDTH } = geometry;
 
 // Text stays 20 points from the screen's edges, so the walls may use the full tonal range.
 const WALL_WIDTH = 18;

@@ -1,5 +1,5 @@
 // The outline of each material, as y for an x in scene units. The texture generator shares them.
-import { SCENE_WIDTH } from '../scene/geometry';
+import { getCenterDistance, SCENE_WIDTH } from '../scene/geometry';
 
 /** Wider than the scene, so that the reflection can drift. */
 export const MERCURY_REFLECTION_WIDTH = 1.5 * SCENE_WIDTH;
@@ -9,11 +9,6 @@ export const WAVE_SHAPES = {
   middle: { meanY: 2, amplitude: 15, crestCount: 1, phase: 3.6 },
   front: { meanY: 9, amplitude: 14, crestCount: 1, phase: 0.4 },
 };
-
-/** Returns 0 at the center of the scene and 1 at either wall. */
-export function getCenterDistance(x) {
-  return Math.abs((2 * x) / SCENE_WIDTH - 1);
-}
 
 /** Has a period of SCENE_WIDTH for any integer `crestCount`, so it scrolls without a seam. */
 export function getWaveY(x, { meanY, amplitude, crestCount, phase }) {

@@ -9,6 +9,11 @@ export const SURFACE_AMPLITUDE = 25;
 /** The y of the lower edge of a body: below the parent's edge even at fill 1. */
 export const SCENE_BOTTOM = SCENE_HEIGHT + 2 * SURFACE_AMPLITUDE;
 
+/** Returns 0 at the center of the scene and 1 at either wall. */
+export function getCenterDistance(x) {
+  return Math.abs((2 * x) / SCENE_WIDTH - 1);
+}
+
 export function formatPercentX(x) {
   return `${(x * 100) / SCENE_WIDTH}%`;
 }
