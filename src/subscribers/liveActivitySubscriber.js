@@ -1,6 +1,7 @@
 import { buildLiveActivityContent } from '../domain/liveActivityContent';
 import { advanceSession } from '../domain/session';
 import { isSessionActive } from '../domain/sessionQueries';
+import { combineCleanups } from '../utils/combineCleanups';
 import { createSerialSync } from '../utils/createSerialSync';
 
 /** Keeps one live activity for the active session and ends all others. Returns a cleanup function. */
@@ -47,14 +48,9 @@ export function startLiveActivitySubscriber(stores, { clock, liveActivity }) {
   }
 
   const requestSync = createSerialSync('syncLiveActivity', syncLiveActivity);
-  const unsubscribeFromSession = stores.session.subscribe((state, previousState) => {
-    if (state.activeSession !== previousState.activeSession) requestSync();
-  });
-  const unsubscribeFromDevice = stores.device.subscribe(requestSync);
   requestSync();
-
-  return () => {
-    unsubscribeFromSession();
-    unsubscribeFromDevice();
-  };
+  return combineCleanups([
+    stores.session.subscribe(requestSync),
+    stores.device.subscribe(requestSync),
+  ]);
 }

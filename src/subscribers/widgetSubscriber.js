@@ -1,17 +1,19 @@
 import { STORAGE_KEYS } from '../domain/storageKeys';
 import { buildWidgetSnapshot } from '../domain/widgetSnapshot';
+import { selectSavedCollections } from '../stores/routineStore';
+import { combineCleanups } from '../utils/combineCleanups';
 import { createDebouncedTask } from '../utils/createDebouncedTask';
 import { createSerialSync } from '../utils/createSerialSync';
 import { readWidgetRoutineIds } from '../widgets/widgetStorage';
 
 const SYNC_DELAY_MS = 500;
 
-/** Keeps the widgets and their stored snapshot equal to the routines. Returns a cleanup function. */
+/** Keeps the widgets and their stored snapshot equal to the saved routines. */
 export function startWidgetSubscriber(stores, { storage, widgets }) {
   let syncedSnapshotJson = null;
 
   async function syncWidgets() {
-    const snapshot = buildWidgetSnapshot(stores.routines.getState());
+    const snapshot = buildWidgetSnapshot(selectSavedCollections(stores.routines.getState()));
     const snapshotJson = JSON.stringify(snapshot);
     if (snapshotJson === syncedSnapshotJson) return;
 
@@ -23,18 +25,16 @@ export function startWidgetSubscriber(stores, { storage, widgets }) {
 
   const requestSync = createSerialSync('syncWidgets', syncWidgets);
   const debouncedSync = createDebouncedTask(requestSync, SYNC_DELAY_MS);
-  const unsubscribeFromRoutines = stores.routines.subscribe(debouncedSync.schedule);
-  const unsubscribeFromDevice = stores.device.subscribe((state, previousState) => {
-    if (state.isForeground || !previousState.isForeground) return;
-    // Timers stop in the background. Syncing here also retries a sync that was rejected.
-    debouncedSync.cancel();
-    requestSync();
-  });
-  requestSync();
 
-  return () => {
-    unsubscribeFromRoutines();
-    unsubscribeFromDevice();
-    debouncedSync.cancel();
-  };
+  function handleDeviceChange({ isForeground }) {
+    // Timers stop in the background. Syncing here also retries a sync that was rejected.
+    if (!isForeground) requestSync();
+  }
+
+  requestSync();
+  return combineCleanups([
+    stores.routines.subscribe(debouncedSync.schedule),
+    stores.device.subscribe(handleDeviceChange),
+    debouncedSync.cancel,
+  ]);
 }

@@ -74,6 +74,14 @@ test('a deleted routine leaves the snapshot', async () => {
   expect(widgets.snapshot.routines).toEqual([]);
 });
 
+test('an untouched draft routine is not in the snapshot', async () => {
+  const draftRoutine = buildRoutine({ name: 'New routine', sortIndex: 1 });
+  stores.routines.setState({ routines: [routine, draftRoutine], draftRoutineId: draftRoutine.id });
+  await jest.runAllTimersAsync();
+
+  expect(widgets.snapshot.routines).toMatchObject([{ name: 'Morning' }]);
+});
+
 test('a change that widgets do not display causes no update', async () => {
   stores.routines.setState({ schedules: [buildSchedule(routine)] });
   await jest.runAllTimersAsync();
