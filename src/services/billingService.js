@@ -55,13 +55,17 @@ async function purchase(planId) {
 async function getEntitlement() {
   const initialPurchaseCount = completedPurchaseCount;
   const entitlement = await callAdapter((adapter) => adapter.getEntitlement());
+  // Offline, both app stores answer without an error from a cache that can lack the latest renewal.
+  // A product request does report a failure, so it must succeed before Pro is withdrawn.
+  if (!entitlement.isPro) await getPlans();
   // An answer that was requested before a purchase completed would revoke that purchase.
   return completedPurchaseCount === initialPurchaseCount ? entitlement : getEntitlement();
 }
 
 /** Like getEntitlement, but it can prompt for credentials, so it requires a user's tap. */
-function restore() {
-  return callAdapter((adapter) => adapter.restore());
+async function restore() {
+  await callAdapter((adapter) => adapter.syncPurchases());
+  return getEntitlement();
 }
 
 /**

@@ -122,21 +122,20 @@ export function createPlayAdapter(nativeModule) {
     return filterByProduct(purchases, product);
   }
 
-  async function getEntitlement() {
-    const purchaseLists = await Promise.all(PRODUCTS.map(queryPurchases));
-    const ownedPlans = purchaseLists
-      .flat()
-      .filter(isPurchased)
-      .flatMap(({ productIds }) => productIds)
-      .map((productId) => ({ plan: PLAN_IDS_BY_PRODUCT_ID[productId], expiresAt: null }));
-    return selectEntitlement(ownedPlans);
-  }
-
   return {
     errorCodesByNativeCode: ERROR_CODES_BY_RESPONSE_CODE,
-    getEntitlement,
     // A purchase query already covers every device of the Google account.
-    restore: getEntitlement,
+    syncPurchases: async () => {},
+
+    async getEntitlement() {
+      const purchaseLists = await Promise.all(PRODUCTS.map(queryPurchases));
+      const ownedPlans = purchaseLists
+        .flat()
+        .filter(isPurchased)
+        .flatMap(({ productIds }) => productIds)
+        .map((productId) => ({ plan: PLAN_IDS_BY_PRODUCT_ID[productId], expiresAt: null }));
+      return selectEntitlement(ownedPlans);
+    },
 
     async getPlans() {
       const offerLists = await Promise.all(PRODUCTS.map(queryOffers));

@@ -45,14 +45,6 @@ function createOwnedPlan({ productId, expirationMs }) {
 
 /** Maps the records of StoreBillingModule.swift to plans and entitlements. */
 export function createStoreKitAdapter(nativeModule) {
-  async function getProducts() {
-    const products = await nativeModule.getProducts(Object.values(PRODUCT_IDS));
-    if (products.length === 0) {
-      throw createBillingError(STORE_UNAVAILABLE, 'getProducts returned no product');
-    }
-    return products;
-  }
-
   function grantTransactions(transactions) {
     const entitlement = selectEntitlement(transactions.map(createOwnedPlan));
     // Not awaited, so that it cannot delay Pro. The next getEntitlement call is the retry.
@@ -62,26 +54,21 @@ export function createStoreKitAdapter(nativeModule) {
     return entitlement;
   }
 
-  async function getEntitlement() {
-    const transactions = await nativeModule.getCurrentEntitlements();
-    const entitlement = grantTransactions(transactions.filter(({ isVerified }) => isVerified));
-    if (entitlement.isPro) return entitlement;
-
-    if (transactions.some(({ isVerified }) => !isVerified)) {
-      throw createBillingError(STORE_UNAVAILABLE, 'A current entitlement is unverified');
-    }
-    // Offline, StoreKit answers without an error from a cache that can lack the latest renewal.
-    // A product request does report a failure, so it must succeed before Pro is withdrawn.
-    await getProducts();
-    return entitlement;
-  }
-
   return {
     errorCodesByNativeCode: ERROR_CODES_BY_NATIVE_CODE,
-    getEntitlement,
+    syncPurchases: () => nativeModule.syncTransactions(),
+
+    async getEntitlement() {
+      const transactions = await nativeModule.getCurrentEntitlements();
+      const entitlement = grantTransactions(transactions.filter(({ isVerified }) => isVerified));
+      if (!entitlement.isPro && transactions.some(({ isVerified }) => !isVerified)) {
+        throw createBillingError(STORE_UNAVAILABLE, 'A current entitlement is unverified');
+      }
+      return entitlement;
+    },
 
     async getPlans() {
-      const products = await getProducts();
+      const products = await nativeModule.getProducts(Object.values(PRODUCT_IDS));
       return products.map(createPlan);
     },
 
@@ -96,12 +83,6 @@ export function createStoreKitAdapter(nativeModule) {
         throw createBillingError(PURCHASE_ERROR, 'The purchased transaction is unverified');
       }
       return { status: 'purchased', entitlement: grantTransactions([transaction]) };
-    },
-
-    async restore() {
-      // This prompts for the Apple Account's credentials, so nothing else calls it.
-      await nativeModule.syncTransactions();
-      return getEntitlement();
     },
 
     addUpdateListener(listener) {

@@ -22,6 +22,7 @@ const RESPONSE_CODES = {
   ITEM_ALREADY_OWNED: 7,
   NETWORK_ERROR: 12,
 };
+const NETWORK_ERROR = createNativeError(RESPONSE_CODES.NETWORK_ERROR);
 const PENDING_PURCHASE = buildPlayPurchase('inapp', { purchaseState: 2 });
 
 let nativeModule;
@@ -147,6 +148,19 @@ describe.each(['getEntitlement', 'restore'])('%s', (method) => {
     await billingService[method]();
 
     expect(nativeModule.acknowledgePurchase.mock.calls).toEqual([['subs-token']]);
+  });
+
+  test('reports Pro offline from a cached purchase', async () => {
+    nativeModule.queryProductDetails.mockRejectedValue(NETWORK_ERROR);
+    nativeModule.account.purchases = [buildPlayPurchase('subs')];
+
+    expect(await billingService[method]()).toMatchObject({ isPro: true });
+  });
+
+  test('rejects offline instead of reporting the free tier', async () => {
+    nativeModule.queryProductDetails.mockRejectedValue(NETWORK_ERROR);
+
+    await expect(billingService[method]()).rejects.toMatchObject({ code: 'STORE_UNAVAILABLE' });
   });
 
   test.each(['subs', 'inapp'])('rejects when the %s query fails', async (failingType) => {
