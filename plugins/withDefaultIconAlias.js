@@ -1,50 +1,39 @@
 const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
-// The library selects an icon by the simple class name, and "MainActivity" means the default one.
-// In a package of their own, the aliases can use that name without clashing with the activity.
-const ALIAS_PACKAGE = '.launcher';
+const DEFAULT_ALIAS_NAME = '.MainActivityWater';
 
-function createAlias(iconAlias, attributes) {
-  return { ...iconAlias, $: { ...iconAlias.$, ...attributes } };
-}
-
-function createAliases(application) {
-  const iconAliases = application['activity-alias'].filter(
-    ({ $ }) => !$['android:name'].startsWith(ALIAS_PACKAGE),
+function addDefaultAlias(application) {
+  const alternateAliases = application['activity-alias'].filter(
+    ({ $ }) => $['android:name'] !== DEFAULT_ALIAS_NAME,
   );
-  return [
-    createAlias(iconAliases[0], {
-      'android:name': `${ALIAS_PACKAGE}.MainActivity`,
-      'android:enabled': 'true',
-      'android:icon': application.$['android:icon'],
-    }),
-    ...iconAliases.map((alias) =>
-      createAlias(alias, { 'android:name': ALIAS_PACKAGE + alias.$['android:name'] }),
-    ),
-  ];
+  const [templateAlias] = alternateAliases;
+  const attributes = {
+    ...templateAlias.$,
+    'android:name': DEFAULT_ALIAS_NAME,
+    'android:enabled': 'true',
+    'android:icon': application.$['android:icon'],
+  };
+  application['activity-alias'] = [{ ...templateAlias, $: attributes }, ...alternateAliases];
 }
 
-/** Keeps only the development client's scheme, which the Expo CLI reads from the activity. */
-function removeAliasedFilters(intentFilters, appScheme) {
-  return intentFilters
-    .map(({ data = [], ...intentFilter }) => ({
-      ...intentFilter,
-      data: data.filter(({ $ }) => $['android:scheme'] !== appScheme),
-    }))
-    .filter(({ data }) => data.length > 0);
+function isLauncherFilter({ category = [] }) {
+  return category.some(({ $ }) => $['android:name'] === 'android.intent.category.LAUNCHER');
 }
 
 /**
- * expo-alternate-app-icons changes the icon by disabling the component that launched the app. If
- * that is MainActivity, the target of every alias, the app can fail to start. This gives the default
- * icon an alias too. Mods run in reverse order, so it must precede that plugin in app.json.
+ * Changing the icon disables the previous launcher component. This moves the default icon to an
+ * alias, so that MainActivity, which receives links and is the target of every alias, stays enabled.
+ * Mods run in reverse order, so it must precede expo-alternate-app-icons in app.json.
  */
 module.exports = function withDefaultIconAlias(config) {
   return withAndroidManifest(config, (modConfig) => {
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
-    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults);
-    application['activity-alias'] = createAliases(application);
-    activity['intent-filter'] = removeAliasedFilters(activity['intent-filter'], config.scheme);
+    const { getMainActivityOrThrow, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+    addDefaultAlias(getMainApplicationOrThrow(modConfig.modResults));
+
+    const activity = getMainActivityOrThrow(modConfig.modResults);
+    activity['intent-filter'] = activity['intent-filter'].filter(
+      (intentFilter) => !isLauncherFilter(intentFilter),
+    );
     return modConfig;
   });
 };

@@ -17,7 +17,7 @@ async function checkProjects(prebuildDirectory) {
   prebuildCopy(PROJECT_DIRECTORY, prebuildDirectory);
 
   await checkIosProject(prebuildDirectory);
-  console.log('ios project: privacy, notifications, widget extension and icons are configured');
+  console.log('ios project: privacy, scenes, notifications, widgets and icons are configured');
   await checkAndroidProject(prebuildDirectory);
   console.log('android project: privacy, notifications, links, widget and storage are configured');
   console.log(`autolinking: ${checkAutolinking(prebuildDirectory).join(', ')}`);

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import configPlugins from 'expo/config-plugins.js';
 
-import { ALTERNATE_ICON_NAMES, SOUND_FILE_NAMES } from './expectedResources.mjs';
+import { ALTERNATE_ICON_NAMES, DEFAULT_ICON_NAME, SOUND_FILE_NAMES } from './expectedResources.mjs';
 import { assertFileExcludes, assertFileExists, assertFileIncludes } from './fileAssertions.mjs';
 
 const { readAndroidManifestAsync } = configPlugins.AndroidConfig.Manifest;
@@ -76,17 +76,17 @@ function describeEntryPoint({ $, 'intent-filter': intentFilters = [] }) {
   };
 }
 
-/** A widget tap is a link and a notification tap opens the launcher, so each icon needs both. */
+/** Links go to MainActivity, which is never disabled. Each icon is a launcher alias of it. */
 function checkEntryPoints({ application }) {
   const activity = getElement(application.activity, '.MainActivity');
-  const expectedAliases = ['', ...ALTERNATE_ICON_NAMES].map((iconName) => ({
-    name: `.launcher.MainActivity${iconName}`,
-    isEnabled: iconName === '',
-    handlesLinks: true,
+  const expectedAliases = [DEFAULT_ICON_NAME, ...ALTERNATE_ICON_NAMES].map((iconName) => ({
+    name: `.MainActivity${iconName}`,
+    isEnabled: iconName === DEFAULT_ICON_NAME,
+    handlesLinks: false,
     isLauncher: true,
   }));
   assert.deepEqual([activity, ...application['activity-alias']].map(describeEntryPoint), [
-    { name: '.MainActivity', isEnabled: true, handlesLinks: false, isLauncher: false },
+    { name: '.MainActivity', isEnabled: true, handlesLinks: true, isLauncher: false },
     ...expectedAliases,
   ]);
 }

@@ -32,6 +32,12 @@ function checkPrivacy({ entitlements, infoPlist, privacyManifest, xcodeProject }
   assertFileIncludes(privacyManifest, '<string>1C8F.1</string>');
 }
 
+function checkSceneLifecycle({ appDelegate, infoPlist }) {
+  assertFileIncludes(infoPlist, '<string>EXExpoAppSceneDelegate</string>');
+  assertFileIncludes(appDelegate, 'ExpoAppDelegate, ExpoReactNativeFactoryProvider {');
+  assertFileExcludes(appDelegate, 'startReactNative');
+}
+
 function checkNotifications({ entitlements, xcodeProject }) {
   const timeSensitiveKey = 'com.apple.developer.usernotifications.time-sensitive';
   assertFileIncludes(entitlements, `<key>${timeSensitiveKey}</key><true/>`);
@@ -70,6 +76,7 @@ async function checkAppIcons({ images, xcodeProject }) {
 export async function checkIosProject(projectDirectory) {
   const iosDirectory = path.join(projectDirectory, 'ios');
   const paths = {
+    appDelegate: path.join(iosDirectory, 'Tidestep/AppDelegate.swift'),
     entitlements: path.join(iosDirectory, 'Tidestep/Tidestep.entitlements'),
     images: path.join(iosDirectory, 'Tidestep/Images.xcassets'),
     infoPlist: path.join(iosDirectory, 'Tidestep/Info.plist'),
@@ -80,6 +87,7 @@ export async function checkIosProject(projectDirectory) {
   };
 
   checkPrivacy(paths);
+  checkSceneLifecycle(paths);
   checkNotifications(paths);
   checkWidgetExtension(paths);
   checkWidgetAssets(paths);

@@ -4,6 +4,8 @@ import { createRequire } from 'node:module';
 const { APP_ICON_IDS, CHIME_PACK_IDS, CUES, DEFAULT_APP_ICON_ID, MATERIAL_IDS, MATERIAL_NAMES } =
   createRequire(import.meta.url)('../../src/domain/catalog.js');
 
+export const DEFAULT_ICON_NAME = MATERIAL_NAMES[DEFAULT_APP_ICON_ID];
+
 export const ALTERNATE_ICON_NAMES = APP_ICON_IDS.filter((id) => id !== DEFAULT_APP_ICON_ID).map(
   (id) => MATERIAL_NAMES[id],
 );
