@@ -10,6 +10,18 @@ function removeUnusedStarters(collections, backup, startedRoutineIds) {
     .reduce((result, { id }) => removeRoutineBundle(result, id), collections);
 }
 
+function countBundleRecords({ steps, schedule }) {
+  return steps.length + (schedule ? 1 : 0);
+}
+
+/** With equal `updatedAt`, a local bundle that has fewer records lost them to a corrupt value. */
+function shouldReplaceBundle(localBundle, bundle) {
+  const localUpdatedMs = parseTimestamp(localBundle.routine.updatedAt);
+  const updatedMs = parseTimestamp(bundle.routine.updatedAt);
+  if (updatedMs !== localUpdatedMs) return updatedMs > localUpdatedMs;
+  return countBundleRecords(bundle) > countBundleRecords(localBundle);
+}
+
 /**
  * Merges a backup's routines by id. A routine with its steps and schedule is one unit, and the
  * later `updatedAt` wins. Returns `{ collections, addedRoutineCount, updatedRoutineCount }`.
@@ -20,13 +32,13 @@ export function mergeBackupRoutines(localCollections, backup, startedRoutineIds)
   let updatedRoutineCount = 0;
 
   for (const routine of sortByIndex(backup.routines)) {
-    const localRoutine = findRoutine(collections.routines, routine.id);
+    const localBundle = getRoutineBundle(collections, routine.id);
     const bundle = getRoutineBundle(backup, routine.id);
-    if (!localRoutine) {
+    if (!localBundle.routine) {
       collections = insertRoutineBundle(collections, bundle);
       addedRoutineCount += 1;
-    } else if (parseTimestamp(routine.updatedAt) > parseTimestamp(localRoutine.updatedAt)) {
-      collections = insertRoutineBundle(collections, bundle, localRoutine.sortIndex);
+    } else if (shouldReplaceBundle(localBundle, bundle)) {
+      collections = insertRoutineBundle(collections, bundle, localBundle.routine.sortIndex);
       updatedRoutineCount += 1;
     }
   }

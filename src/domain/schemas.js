@@ -2,9 +2,9 @@ import * as v from 'valibot';
 
 import { APP_ICON_IDS, CHIME_PACK_IDS, MATERIAL_IDS } from './catalog';
 import { MAX_STEP_COUNT, MAX_STEP_DURATION_SEC, MIN_STEP_DURATION_SEC } from './limits';
-import { isValidName } from './names';
+import { isValidName, normalizeName } from './names';
 import { isSessionActive } from './sessionQueries';
-import { parseTimestamp } from './time';
+import { formatTimestamp, parseTimestamp } from './time';
 
 /** The format version of stored data and of backup files. */
 export const SCHEMA_VERSION = 1;
@@ -12,8 +12,16 @@ export const SCHEMA_VERSION = 1;
 export const JsonSchema = v.pipe(v.string(), v.parseJson());
 export const SchemaVersionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 
+// normalizeName is too slow for every step of a long history, so it runs only on a match.
+const IRREGULAR_WHITESPACE_PATTERN = /^\s|[\r\n\t]|\s$/;
+
 const IdSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
-const NameSchema = v.pipe(v.string(), v.check(isValidName, 'Expected 1 to 40 characters'));
+const NameSchema = v.pipe(
+  v.string(),
+  v.check(isValidName, 'Expected 1 to 40 characters'),
+  v.transform((name) => (IRREGULAR_WHITESPACE_PATTERN.test(name) ? normalizeName(name) : name)),
+  v.nonEmpty(),
+);
 const CountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const SecondsSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 const MaterialIdSchema = v.picklist(MATERIAL_IDS);
@@ -22,6 +30,7 @@ const TimestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
   v.check((timestamp) => Number.isFinite(parseTimestamp(timestamp)), 'Expected a valid date'),
+  v.transform((timestamp) => formatTimestamp(parseTimestamp(timestamp))),
 );
 const DurationSchema = v.pipe(
   v.number(),

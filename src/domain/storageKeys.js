@@ -1,5 +1,3 @@
-import { formatTimestamp, parseTimestamp } from './time';
-
 export const STORAGE_KEYS = {
   activeSession: 'activeSession',
   entitlement: 'entitlement',
@@ -17,8 +15,7 @@ const MONTH_KEY_PREFIX = 'sessions:';
 
 /** Returns "sessions:YYYY-MM" for the UTC month in which `session` started. */
 export function getMonthKey(session) {
-  const utcTimestamp = formatTimestamp(parseTimestamp(session.startedAt));
-  return MONTH_KEY_PREFIX + utcTimestamp.slice(0, 'YYYY-MM'.length);
+  return MONTH_KEY_PREFIX + session.startedAt.slice(0, 'YYYY-MM'.length);
 }
 
 /** Returns the month keys among `keys`, newest first. */

@@ -10,13 +10,25 @@ export function parseStoredValue(text, schema, defaultValue) {
   return { value: result.success ? result.output : defaultValue, isValid: result.success };
 }
 
+/**
+ * Returns the records of an array whose JSON is damaged, with null for each that is not whole.
+ * Every record starts with `{"id":`, which no nested object and no JSON string can contain.
+ */
+function recoverRecords(text) {
+  return text.split(/(?=\{"id":)/).map((fragment) => {
+    const recordText = fragment.slice(0, fragment.lastIndexOf('}') + 1);
+    return parseStoredValue(recordText, v.unknown(), null).value;
+  });
+}
+
 export function parseStoredCollection(text, recordSchema) {
-  const array = parseStoredValue(text, v.array(v.unknown()), []);
-  const records = array.value
+  const array = parseStoredValue(text, v.array(v.unknown()));
+  const records = array.isValid ? array.value : recoverRecords(text);
+  const validRecords = records
     .map((record) => v.safeParse(recordSchema, record))
     .filter((result) => result.success)
     .map((result) => result.output);
-  return { value: records, isValid: array.isValid && records.length === array.value.length };
+  return { value: validRecords, isValid: array.isValid && validRecords.length === records.length };
 }
 
 export function parseStoredSettings(text) {
