@@ -5,7 +5,7 @@ import { createWriteQueue } from './writeQueue';
  * any write can replace it. `parseText` is one of the parsers in domain/storedValues.
  */
 export function createJsonStorage(storage, { onWriteErrorChange, onCorruptValue }) {
-  const { enqueueTask, cancelRetry } = createWriteQueue(onWriteErrorChange);
+  const { enqueueTask, waitForWrites, cancelRetry } = createWriteQueue(onWriteErrorChange);
   const lastTextByKey = new Map();
 
   /** Uses the first free key of `corrupt:<key>`, `corrupt:<key>:2`, ... and reports a text once. */
@@ -20,14 +20,29 @@ export function createJsonStorage(storage, { onWriteErrorChange, onCorruptValue 
     }
   }
 
-  /** Resolves with undefined when `key` is absent. Rejects when the read fails. */
-  async function readValue(key, parseText) {
-    const text = await storage.getItem(key);
+  function parseValue(key, text, parseText) {
     if (text === null) return undefined;
 
     const { value, isValid } = parseText(text);
     if (!isValid) enqueueTask(() => copyCorruptText(key, text));
     return value;
+  }
+
+  /**
+   * Resolves with the values by key, undefined for an absent key. When any read fails, it rejects
+   * before a text is parsed, so the attempt that succeeds is the one that reports a corrupt value.
+   */
+  async function readValues(parsersByKey) {
+    const keys = Object.keys(parsersByKey);
+    const texts = await Promise.all(keys.map((key) => storage.getItem(key)));
+    return Object.fromEntries(
+      keys.map((key, index) => [key, parseValue(key, texts[index], parsersByKey[key])]),
+    );
+  }
+
+  async function readValue(key, parseText) {
+    const values = await readValues({ [key]: parseText });
+    return values[key];
   }
 
   /** A `value` of null removes the key. */
@@ -68,5 +83,14 @@ export function createJsonStorage(storage, { onWriteErrorChange, onCorruptValue 
     return storage.getAllKeys();
   }
 
-  return { readValue, writeValue, updateValue, removeAllExcept, listKeys, cancelRetry };
+  return {
+    readValue,
+    readValues,
+    writeValue,
+    updateValue,
+    removeAllExcept,
+    listKeys,
+    waitForWrites,
+    cancelRetry,
+  };
 }

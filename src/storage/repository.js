@@ -22,6 +22,19 @@ import { createJsonStorage } from './jsonStorage';
 
 export class NewerSchemaError extends Error {}
 
+const LAUNCH_PARSERS_BY_KEY = {
+  [STORAGE_KEYS.routines]: (text) => parseStoredCollection(text, RoutineSchema),
+  [STORAGE_KEYS.steps]: (text) => parseStoredCollection(text, StepSchema),
+  [STORAGE_KEYS.schedules]: (text) => parseStoredCollection(text, ScheduleSchema),
+  [STORAGE_KEYS.settings]: parseStoredSettings,
+  [STORAGE_KEYS.entitlement]: (text) => parseStoredValue(text, EntitlementSchema),
+  [STORAGE_KEYS.activeSession]: (text) => parseStoredValue(text, ActiveSessionSchema),
+};
+
+function parseSchemaVersion(text) {
+  return parseStoredValue(text, SchemaVersionSchema);
+}
+
 function parseMonth(text) {
   return parseStoredCollection(text, EndedSessionSchema);
 }
@@ -29,32 +42,18 @@ function parseMonth(text) {
 /** Maps the app's data to storage keys. Writes run in call order and never reject. */
 export function createRepository(storage, listeners) {
   const jsonStorage = createJsonStorage(storage, listeners);
-  const { readValue, writeValue, cancelRetry } = jsonStorage;
+  const { readValue, writeValue, waitForWrites, cancelRetry } = jsonStorage;
   let savedCollections = EMPTY_COLLECTIONS;
-
-  function readRecord(key, schema) {
-    return readValue(key, (text) => parseStoredValue(text, schema, undefined));
-  }
-
-  function readCollection(key, recordSchema) {
-    return readValue(key, (text) => parseStoredCollection(text, recordSchema));
-  }
 
   /** Reads everything except ended sessions. */
   async function loadLaunchData() {
-    const schemaVersion = await readRecord(STORAGE_KEYS.schemaVersion, SchemaVersionSchema);
+    const schemaVersion = await readValue(STORAGE_KEYS.schemaVersion, parseSchemaVersion);
     if (schemaVersion > SCHEMA_VERSION) {
       throw new NewerSchemaError(`schemaVersion ${schemaVersion} is above ${SCHEMA_VERSION}`);
     }
 
-    const [routines, steps, schedules, settings, entitlement, activeSession] = await Promise.all([
-      readCollection(STORAGE_KEYS.routines, RoutineSchema),
-      readCollection(STORAGE_KEYS.steps, StepSchema),
-      readCollection(STORAGE_KEYS.schedules, ScheduleSchema),
-      readValue(STORAGE_KEYS.settings, parseStoredSettings),
-      readRecord(STORAGE_KEYS.entitlement, EntitlementSchema),
-      readRecord(STORAGE_KEYS.activeSession, ActiveSessionSchema),
-    ]);
+    const { routines, steps, schedules, settings, entitlement, activeSession } =
+      await jsonStorage.readValues(LAUNCH_PARSERS_BY_KEY);
     if (schemaVersion === undefined) writeValue(STORAGE_KEYS.schemaVersion, SCHEMA_VERSION);
 
     savedCollections = { routines: routines ?? [], steps: steps ?? [], schedules: schedules ?? [] };
@@ -110,8 +109,10 @@ export function createRepository(storage, listeners) {
     });
   }
 
+  /** `routines` is removed first, so an interruption leaves no routine without its steps. */
   function removeUserData() {
     savedCollections = EMPTY_COLLECTIONS;
+    writeValue(STORAGE_KEYS.routines, null);
     return jsonStorage.removeAllExcept([STORAGE_KEYS.entitlement, STORAGE_KEYS.schemaVersion]);
   }
 
@@ -124,6 +125,7 @@ export function createRepository(storage, listeners) {
     upsertSessions,
     removeSession,
     removeUserData,
+    waitForWrites,
     cancelRetry,
   };
 }

@@ -34,9 +34,14 @@ export function createWriteQueue(onErrorStateChange) {
     return lastTaskPromise;
   }
 
+  /** Resolves when every task that is queued now has succeeded. */
+  function waitForWrites() {
+    return lastTaskPromise;
+  }
+
   function cancelRetry() {
     clearTimeout(retryTimeoutId);
   }
 
-  return { enqueueTask, cancelRetry };
+  return { enqueueTask, waitForWrites, cancelRetry };
 }

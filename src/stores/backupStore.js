@@ -8,6 +8,19 @@ import { getMonthKey, STORAGE_KEYS } from '../domain/storageKeys';
 import { logError } from '../utils/logError';
 import { selectSavedCollections } from './routineStore';
 
+/** Resolves with the result of parseBackup, or with the issue 'tooLarge' or 'unreadable'. */
+async function readBackupFile(file) {
+  if (file.sizeBytes > MAX_BACKUP_BYTES) return { issue: 'tooLarge' };
+
+  try {
+    return parseBackup(await file.readText());
+  } catch (error) {
+    // iOS also rejects a file that it cannot decode as text, such as a photo.
+    logError('readBackupFile', error);
+    return { issue: 'unreadable' };
+  }
+}
+
 export function createBackupStore(stores, { clock, files }) {
   const { repository } = stores;
 
@@ -34,17 +47,26 @@ export function createBackupStore(stores, { clock, files }) {
       }
     }
 
+    /** Returns the active session and those that ended since the launch. */
+    function listRecentSessions() {
+      const { activeSession } = stores.session.getState();
+      const { changesById } = stores.history.getState();
+      return [activeSession, ...Object.values(changesById)].filter(Boolean);
+    }
+
     /** `routines` is written last, so that repeating an interrupted import completes it. */
     async function mergeBackup(backup) {
+      // A session whose removal is still queued must not count as present.
+      await repository.waitForWrites();
       const endedSessions = await stores.history.getState().readAllSessions();
-      const { activeSession } = stores.session.getState();
-      const localSessions = activeSession ? [activeSession, ...endedSessions] : endedSessions;
-      const newSessions = listNewSessions(backup, localSessions);
+      const newSessions = listNewSessions(backup, [...endedSessions, ...listRecentSessions()]);
       await writeSessions(newSessions);
 
       stores.settings.getState().updateSettings(backup.settings);
       repository.writeValue(STORAGE_KEYS.settings, backup.settings);
 
+      // The user can start a routine while the sessions are written.
+      const localSessions = [...endedSessions, ...listRecentSessions()];
       const { collections, ...routineCounts } = mergeBackupRoutines(
         stores.routines.getState(),
         backup,
@@ -53,7 +75,7 @@ export function createBackupStore(stores, { clock, files }) {
       stores.routines.getState().replaceCollections(collections);
       await repository.saveCollections(selectSavedCollections(stores.routines.getState()));
 
-      stores.history.getState().resetHistory();
+      stores.history.getState().reloadHistory(newSessions);
       return { ...routineCounts, addedSessionCount: newSessions.length };
     }
 
@@ -84,9 +106,8 @@ export function createBackupStore(stores, { clock, files }) {
         runOperation('import', async () => {
           const file = await files.pickFile();
           if (!file) return null;
-          if (file.sizeBytes > MAX_BACKUP_BYTES) return { issue: 'tooLarge' };
 
-          const { backup, ...rejection } = parseBackup(await file.readText());
+          const { backup, ...rejection } = await readBackupFile(file);
           if (!backup) return rejection;
 
           // A pending undo could refer to a record that the import replaces.

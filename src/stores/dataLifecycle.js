@@ -29,7 +29,7 @@ export async function deleteAllData(stores, { files }) {
   stores.repository.removeUserData();
   files.deleteSharedFiles().catch((error) => logError('deleteSharedFiles', error));
   stores.session.setState(stores.session.getInitialState());
+  stores.history.getState().clearHistory();
   await seedFirstLaunchData(stores);
-  stores.history.getState().resetHistory();
   stores.toast.getState().showToast({ message: 'All data deleted' });
 }

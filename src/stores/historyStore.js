@@ -23,6 +23,11 @@ export function createHistoryStore(stores) {
       set((state) => ({ changesById: { ...state.changesById, [sessionId]: session } }));
     }
 
+    function resetState(overrides) {
+      resetCount += 1;
+      set({ ...UNLOADED_STATE, ...overrides });
+    }
+
     return {
       ...UNLOADED_STATE,
 
@@ -46,7 +51,7 @@ export function createHistoryStore(stores) {
           }));
         } catch (error) {
           logError('loadMonths', error);
-          set({ status: 'error' });
+          if (resetCount === initialResetCount) set({ status: 'error' });
         }
       },
 
@@ -75,11 +80,15 @@ export function createHistoryStore(stores) {
         stores.toast.getState().showUndoToast('Session deleted', () => get().saveSession(session));
       },
 
-      /** Drops the loaded months. Call it once the queued session writes have completed. */
-      resetHistory() {
-        resetCount += 1;
-        set(UNLOADED_STATE);
+      /** Makes History read its months again, after `importedSessions` were written to them. */
+      reloadHistory(importedSessions) {
+        const changesById = { ...get().changesById };
+        importedSessions.forEach((session) => delete changesById[session.id]);
+        resetState({ changesById });
       },
+
+      /** Empties History at once, while the removal of the stored months may still be queued. */
+      clearHistory: () => resetState({ monthKeys: [] }),
     };
   });
 }

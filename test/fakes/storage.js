@@ -13,11 +13,13 @@ export function createFakeStorage(initialValues = {}) {
     textByKey,
     readKeys: [],
     writtenKeys: [],
+    unreadableKeys: [],
     readError: null,
     writeError: null,
 
     async getItem(key) {
       if (fake.readError) throw fake.readError;
+      if (fake.unreadableKeys.includes(key)) throw new Error(`Key "${key}" is unreadable`);
       fake.readKeys.push(key);
       return textByKey.get(key) ?? null;
     },

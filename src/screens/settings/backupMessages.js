@@ -7,7 +7,8 @@ const IMPORT_ISSUE_CAUSES = {
   foreign: 'That file isn’t a Tidestep backup.',
   newerVersion: 'That backup is from a newer version of Tidestep. Update the app to import it.',
   tooLarge: `That file is over ${MAX_BACKUP_MEGABYTES} MB, which is too large to import.`,
-  importError: 'That file, or the data on this phone, couldn’t be read.',
+  unreadable: 'That file couldn’t be read. It may not be a Tidestep backup.',
+  importError: 'The history on this phone couldn’t be read.',
 };
 
 function formatIssue({ issue, issuePath }) {
@@ -27,7 +28,15 @@ export function formatBackupResult(result) {
   if (addedRoutineCount + updatedRoutineCount + addedSessionCount === 0) {
     return 'Nothing new. Every routine and session in that backup is already here.';
   }
-  const addedText = `Added ${formatCount(addedRoutineCount, 'routine')} and ${formatCount(addedSessionCount, 'session')}.`;
-  if (updatedRoutineCount === 0) return addedText;
-  return `${addedText} Updated ${formatCount(updatedRoutineCount, 'routine')}.`;
+  const addedText = [
+    addedRoutineCount > 0 && formatCount(addedRoutineCount, 'routine'),
+    addedSessionCount > 0 && formatCount(addedSessionCount, 'session'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+  const sentences = [
+    addedText && `Added ${addedText}.`,
+    updatedRoutineCount > 0 && `Updated ${formatCount(updatedRoutineCount, 'routine')}.`,
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
