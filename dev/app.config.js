@@ -10,5 +10,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../src/assets/icons/preview-water.png' },
+  web: { output: 'single', favicon: require.resolve('../src/assets/icons/preview-water.png') },
 };

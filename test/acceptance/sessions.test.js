@@ -15,10 +15,10 @@ test('check 1: the first launch lists the four starter routines', async () => {
   const startButtons = screen.getAllByRole('button', { name: /^Start / });
 
   expect(startButtons.map((button) => button.props.accessibilityLabel)).toEqual([
-    'Start Morning, 4 steps, 27 minutes',
-    'Start Get Out the Door, 3 steps, 7 minutes',
-    'Start Reset Sprint, 3 steps, 13 minutes',
-    'Start Wind-down, 4 steps, 24 minutes',
+    'Start Morning, 4 steps · 27 min, Ends 7:57 AM',
+    'Start Get Out the Door, 3 steps · 7 min, Ends 7:37 AM',
+    'Start Reset Sprint, 3 steps · 13 min, Ends 7:43 AM',
+    'Start Wind-down, 4 steps · 24 min, Ends 7:54 AM',
   ]);
 });
 

@@ -18,5 +18,5 @@ test('a render error offers a way back to Routines, where the session continues'
 
   await pressButtons('Back to routines');
 
-  expect(getControl('Open Morning')).toBeOnTheScreen();
+  expect(getControl('Open Water and meds')).toBeOnTheScreen();
 });

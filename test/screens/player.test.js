@@ -104,7 +104,7 @@ describe('after Morning starts', () => {
     await pressButtons('Minimize');
     await advanceTime(3 * MS_PER_MINUTE);
 
-    await pressButtons('Open Morning, Wash');
+    await pressButtons('Open Wash');
 
     expect(getDigits()).toHaveTextContent('04:00');
   });

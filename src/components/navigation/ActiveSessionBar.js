@@ -22,7 +22,12 @@ export default function ActiveSessionBar({ session }) {
 
   const isPaused = session.state === 'paused';
   const stepName = getCurrentStep(session).nameSnapshot;
+  const detail = `${session.routineNameSnapshot} · ${formatStepPosition(session)}`;
   const textStyle = { color: material.text };
+
+  function openPlayer() {
+    navigation.navigate('Player');
+  }
 
   return (
     <View style={styles.container}>
@@ -36,22 +41,27 @@ export default function ActiveSessionBar({ session }) {
           style={[styles.fill, { width: `${countdown.fillFraction * 100}%` }]}
         />
         <Touchable
-          aria-label={`Open ${session.routineNameSnapshot}, ${stepName}, ${countdown.spokenText}`}
-          onPress={() => navigation.navigate('Player')}
+          aria-label={`Open ${stepName}, ${detail}`}
+          onPress={openPlayer}
           style={styles.openButton}
         >
-          <View style={styles.labels}>
-            <FixedText variant="bodyStrong" numberOfLines={1} style={textStyle}>
-              {stepName}
-            </FixedText>
-            <FixedText variant="caption" numberOfLines={1} style={textStyle}>
-              {session.routineNameSnapshot} · {formatStepPosition(session)}
-            </FixedText>
-          </View>
-          <FixedText variant="heading" style={[styles.digits, textStyle]}>
-            {countdown.text}
+          <FixedText variant="bodyStrong" numberOfLines={1} style={textStyle}>
+            {stepName}
+          </FixedText>
+          <FixedText variant="caption" numberOfLines={1} style={textStyle}>
+            {detail}
           </FixedText>
         </Touchable>
+        <FixedText
+          role="timer"
+          aria-label={countdown.spokenText}
+          variant="heading"
+          suppressHighlighting
+          onPress={openPlayer}
+          style={[styles.digits, textStyle]}
+        >
+          {countdown.text}
+        </FixedText>
         <IconButton
           label={isPaused ? 'Resume' : 'Pause'}
           icon={isPaused ? PlayIcon : PauseIcon}
@@ -65,7 +75,7 @@ export default function ActiveSessionBar({ session }) {
   );
 }
 
-function createStyles({ column, radius, row }) {
+function createStyles({ column, radius }) {
   return StyleSheet.create({
     container: { ...column, paddingHorizontal: 12, paddingVertical: 8 },
     bar: {
@@ -76,8 +86,13 @@ function createStyles({ column, radius, row }) {
     },
     track: { opacity: 0.3 },
     fill: { position: 'absolute', top: 0, bottom: 0, left: 0 },
-    openButton: { ...row, flex: 1, minHeight: 58, paddingLeft: 16 },
-    labels: { flex: 1 },
-    digits: { fontVariant: ['tabular-nums'] },
+    openButton: {
+      flex: 1,
+      minHeight: 58,
+      justifyContent: 'center',
+      paddingLeft: 16,
+      paddingRight: 10,
+    },
+    digits: { paddingVertical: 12, fontVariant: ['tabular-nums'] },
   });
 }

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Divider, DragHandle, FixedText, TrashIcon } from '../../components/ui';
-import { formatCompactDuration, formatSpokenDuration } from '../../domain/format';
+import { formatCompactDuration } from '../../domain/format';
 import { NEW_STEP_FIELDS } from '../../domain/routineEdits';
 import { useRoutineStore, useStores } from '../../hooks/useAppContext';
 import { useStyles } from '../../hooks/useStyles';
@@ -23,6 +23,7 @@ function StepRow({ stepId, index, stepCount, isNew, onEditDuration }) {
   // The sortable list unmounts a deleted row one render after the store drops its step.
   if (!step) return null;
 
+  const durationText = formatCompactDuration(step.durationSec);
   const stepLabel = `Step ${index + 1}`;
 
   function handleDelete() {
@@ -66,8 +67,8 @@ function StepRow({ stepId, index, stepCount, isNew, onEditDuration }) {
             onChangeName={(name) => updateStep(step, { name })}
           />
           <ValueButton
-            aria-label={`${stepLabel} duration, ${formatSpokenDuration(step.durationSec)}`}
-            text={formatCompactDuration(step.durationSec)}
+            aria-label={`${stepLabel} duration, ${durationText}`}
+            text={durationText}
             onPress={() => onEditDuration(step)}
             style={styles.durationButton}
           />

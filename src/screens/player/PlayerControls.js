@@ -6,15 +6,23 @@ import { usePlayerColors } from './usePlayerColors';
 
 const PRIMARY_SIZE = 88;
 const SECONDARY_SIZE = 68;
+const CAPTION_HIT_SLOP = { bottom: 36 };
 
 function Control({ label, caption = label, circleStyle, textStyle, onPress, children }) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.control}>
-      <View style={[styles.circle, circleStyle]}>{children}</View>
-      <FixedText variant="secondaryStrong" style={textStyle}>
+    <View style={styles.control}>
+      <Touchable
+        aria-label={label}
+        hitSlop={CAPTION_HIT_SLOP}
+        onPress={onPress}
+        style={[styles.circle, circleStyle]}
+      >
+        {children}
+      </Touchable>
+      <FixedText aria-hidden variant="secondaryStrong" style={[styles.caption, textStyle]}>
         {caption}
       </FixedText>
-    </Touchable>
+    </View>
   );
 }
 
@@ -61,6 +69,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
   },
   control: { width: PRIMARY_SIZE, alignItems: 'center', gap: 8 },
+  caption: { pointerEvents: 'none' },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: PRIMARY_SIZE / 2 },
   primaryCircle: { width: PRIMARY_SIZE, height: PRIMARY_SIZE },
   secondaryCircle: {

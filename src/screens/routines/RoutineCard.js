@@ -19,11 +19,7 @@ import {
 } from '../../components/ui';
 import { formatClockTime } from '../../domain/format';
 import { getRoutineBundle } from '../../domain/routineBundles';
-import {
-  formatRoutineSummary,
-  formatSpokenRoutineSummary,
-  getTotalDurationSec,
-} from '../../domain/routineQueries';
+import { formatRoutineSummary, getTotalDurationSec } from '../../domain/routineQueries';
 import { formatSchedule, isReminderOn } from '../../domain/schedules';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../domain/time';
 import {
@@ -49,11 +45,10 @@ function selectCardFields(state, routineId) {
     schedule,
     durationMs: getTotalDurationSec(steps) * MS_PER_SECOND,
     summary: formatRoutineSummary(steps),
-    spokenSummary: formatSpokenRoutineSummary(steps),
   };
 }
 
-function EndTime({ durationMs }) {
+function useEndTimeText(durationMs) {
   const uses24HourClock = useDeviceStore((state) => state.uses24HourClock);
   // The text changes when the end time, not the current time, reaches a whole minute.
   const nowMs = useTickingTime(MS_PER_MINUTE, -durationMs);
@@ -63,7 +58,7 @@ function EndTime({ durationMs }) {
 export default function RoutineCard({ routineId }) {
   const navigation = useNavigation();
   const launchRoutine = useRoutineLauncher();
-  const { name, materialId, schedule, durationMs, summary, spokenSummary } = useRoutineStore(
+  const { name, materialId, schedule, durationMs, summary } = useRoutineStore(
     useShallow((state) => selectCardFields(state, routineId)),
   );
   const sessionState = useSessionStore(({ activeSession }) =>
@@ -73,14 +68,10 @@ export default function RoutineCard({ routineId }) {
     ({ permission }) => Boolean(schedule) && isReminderOn(schedule, permission),
   );
   const scheduleText = useDeviceStore((device) => hasReminder && formatSchedule(schedule, device));
+  const endTimeText = useEndTimeText(durationMs);
 
   const statusDisplay = STATUS_DISPLAYS[sessionState ?? (durationMs === 0 ? 'empty' : 'ready')];
-  const accessibleName = [
-    `Start ${name}`,
-    spokenSummary,
-    statusDisplay?.detail,
-    hasReminder && `reminder ${scheduleText}`,
-  ];
+  const detail = statusDisplay?.detail ?? endTimeText;
 
   function openEditor() {
     navigation.navigate('Editor', { routineId });
@@ -89,7 +80,7 @@ export default function RoutineCard({ routineId }) {
   return (
     <View>
       <Card
-        aria-label={accessibleName.filter(Boolean).join(', ')}
+        aria-label={[`Start ${name}`, scheduleText, summary, detail].filter(Boolean).join(', ')}
         onPress={() => launchRoutine(routineId)}
         onLongPress={openEditor}
       >
@@ -98,10 +89,7 @@ export default function RoutineCard({ routineId }) {
         </CardHeader>
         <InsetPanel>
           <MaterialTile materialId={materialId} />
-          <TextPair
-            title={summary}
-            detail={statusDisplay?.detail ?? <EndTime durationMs={durationMs} />}
-          />
+          <TextPair title={summary} detail={detail} />
           <IconCircle
             icon={statusDisplay?.icon ?? PlayIcon}
             isFilled={!statusDisplay}
