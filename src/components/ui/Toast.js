@@ -17,7 +17,7 @@ export default function Toast() {
   return (
     <View style={styles.container}>
       <View style={styles.toast}>
-        <FixedText color="onToast" style={styles.message}>
+        <FixedText color="onToast" numberOfLines={3} style={styles.message}>
           {toast.message}
         </FixedText>
         {toast.onAction && (

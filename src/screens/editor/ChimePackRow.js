@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  AppText,
   Badge,
   BottomSheet,
+  CardHeader,
   IconButton,
   LinkRow,
   RadioOption,
   RowGroup,
-  TextPair,
   VolumeIcon,
 } from '../../components/ui';
 import { canSelectChimePack, getEffectiveChimePackId } from '../../domain/access';
@@ -40,13 +41,17 @@ export default function ChimePackRow({ chimePackId, onSelect }) {
     return (
       <View key={id} style={styles.optionRow}>
         <RadioOption
-          label={isAllowed ? name : `${name}, Pro`}
+          label={[name, !isAllowed && 'Pro', DESCRIPTIONS[id]].filter(Boolean).join(', ')}
           isSelected={id === selectedId}
           onPress={() => runGatedAction(isAllowed, () => onSelect(id))}
           style={styles.option}
         >
-          <TextPair title={name} detail={DESCRIPTIONS[id]} />
-          {!isAllowed && <Badge label="Pro" />}
+          <View style={styles.option}>
+            <CardHeader title={name}>{!isAllowed && <Badge label="Pro" />}</CardHeader>
+            <AppText variant="secondary" color="textSecondary">
+              {DESCRIPTIONS[id]}
+            </AppText>
+          </View>
         </RadioOption>
         <IconButton
           label={`Preview ${name}`}

@@ -47,7 +47,7 @@ function createStyles({ colors, fonts, radius }) {
       outlineStyle: 'solid',
       backgroundColor: colors.inputBackground,
       fontFamily: fonts.bold,
-      fontSize: 36,
+      fontSize: 32,
       textAlign: 'center',
       color: colors.text,
     },

@@ -4,10 +4,13 @@ import { FixedText, Touchable } from '../../components/ui';
 import { listWeekdays, toggleWeekday, WEEKDAY_NAMES } from '../../domain/schedules';
 import { useDeviceStore } from '../../hooks/useAppContext';
 import { useStyles } from '../../hooks/useStyles';
+import { useWindowClass } from '../../hooks/useWindowClass';
 
 export default function WeekdayPicker({ weekdays, isReminderOn, onChange }) {
   const styles = useStyles(createStyles);
   const firstWeekday = useDeviceStore((state) => state.firstWeekday);
+  // Seven 44-point targets do not fit on one line of a narrow phone.
+  const targetWidth = useWindowClass().isNarrow ? '25%' : '14.28%';
   const selectedStyle = isReminderOn ? styles.activeCircle : styles.inactiveCircle;
   const selectedColor = isReminderOn ? 'onAccent' : 'link';
 
@@ -20,7 +23,7 @@ export default function WeekdayPicker({ weekdays, isReminderOn, onChange }) {
         aria-label={WEEKDAY_NAMES[weekday]}
         aria-checked={isSelected}
         onPress={() => onChange(toggleWeekday(weekdays, weekday))}
-        style={styles.target}
+        style={[styles.target, { width: targetWidth }]}
       >
         <View style={[styles.circle, isSelected && selectedStyle]}>
           <FixedText variant="secondaryStrong" color={isSelected ? selectedColor : 'textSecondary'}>
@@ -37,9 +40,14 @@ export default function WeekdayPicker({ weekdays, isReminderOn, onChange }) {
 function createStyles({ colors, radius, touchTarget }) {
   const centered = { alignItems: 'center', justifyContent: 'center' };
   return StyleSheet.create({
-    // Seven full-size targets wrap onto two lines on the narrowest phones.
-    picker: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8, paddingVertical: 10 },
-    target: { ...centered, width: '14.28%', minWidth: touchTarget, height: touchTarget },
+    picker: {
+      ...centered,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      marginHorizontal: -8,
+      paddingVertical: 10,
+    },
+    target: { ...centered, height: touchTarget },
     circle: {
       ...centered,
       width: 40,

@@ -6,8 +6,10 @@ import { BarChart } from 'react-native-gifted-charts';
 import { AppText, FixedText } from '../../components/ui';
 import { formatCount } from '../../domain/format';
 import { useTheme } from '../../hooks/useTheme';
+import { useWindowClass } from '../../hooks/useWindowClass';
 
 const MAX_BAR_COUNT = 6;
+const NARROW_MAX_BAR_COUNT = 4;
 const MAX_BAR_WIDTH = 56;
 const BAR_WIDTH_FRACTION = 0.56;
 const CHART_HEIGHT = 108;
@@ -23,7 +25,8 @@ function formatWeekStart({ weekStartMs }) {
 export default function WeeklyChart({ weeks }) {
   const { colors } = useTheme();
   const [chartWidth, setChartWidth] = useState(0);
-  const shownWeeks = weeks.slice(-MAX_BAR_COUNT);
+  const barCount = useWindowClass().isNarrow ? NARROW_MAX_BAR_COUNT : MAX_BAR_COUNT;
+  const shownWeeks = weeks.slice(-barCount);
   const columnWidth = chartWidth / shownWeeks.length;
   const barWidth = Math.min(columnWidth * BAR_WIDTH_FRACTION, MAX_BAR_WIDTH);
   const spacing = columnWidth - barWidth;

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ClockIcon, CloseIcon, IconButton, Notice, Screen, Wordmark } from '../../components/ui';
 import { useEntitlementStore } from '../../hooks/useAppContext';
 import { useContentStyle } from '../../hooks/useContentStyle';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import PaywallFooter from './PaywallFooter';
 import PlanList from './PlanList';
 import ProBenefits from './ProBenefits';
@@ -12,13 +13,10 @@ import ProStatus from './ProStatus';
 import TextLink from './TextLink';
 import { usePlans } from './usePlans';
 
-/** In a shorter window the benefits would push the plans out of view, so the plans come first. */
-const MIN_WINDOW_HEIGHT_FOR_BENEFITS_FIRST = 760;
-
 export default function PaywallScreen({ navigation }) {
   const contentStyle = useContentStyle();
   const isFocused = useIsFocused();
-  const { height } = useWindowDimensions();
+  const { isShort } = useWindowClass();
   const {
     entitlement,
     activeOperation,
@@ -34,7 +32,8 @@ export default function PaywallScreen({ navigation }) {
   const { isPro } = entitlement;
   const isSwitchingToLifetime =
     isPro && entitlement.plan !== 'lifetime' && selectedPlanId === 'lifetime';
-  const areBenefitsFirst = !isPro && height >= MIN_WINDOW_HEIGHT_FOR_BENEFITS_FIRST;
+  // In a short window the benefits would push the plans out of view.
+  const areBenefitsFirst = !isPro && !isShort;
   const showsPlans = !isPro || isSwitchingToLifetime;
   const offeredPlans = isPro ? plans.filter((plan) => plan.id === 'lifetime') : plans;
   const selectedPlan = offeredPlans.find((plan) => plan.id === selectedPlanId) ?? offeredPlans[0];

@@ -13,17 +13,17 @@ export default function PlanOption({ plan, ...optionProps }) {
   return (
     <RadioOption label={`${name}, ${price}, ${detail}`} {...optionProps}>
       <View style={styles.content}>
-        <View style={styles.labels}>
+        <View style={styles.titleRow}>
           <AppText variant="button">{name}</AppText>
-          <AppText
-            variant={plan.trialDays ? 'secondaryStrong' : 'secondary'}
-            color={plan.trialDays ? 'link' : 'textSecondary'}
-          >
-            {detail}
+          <AppText variant="bodyStrong" style={styles.price}>
+            {price}
           </AppText>
         </View>
-        <AppText variant="bodyStrong" style={styles.labels}>
-          {price}
+        <AppText
+          variant={plan.trialDays ? 'secondaryStrong' : 'secondary'}
+          color={plan.trialDays ? 'link' : 'textSecondary'}
+        >
+          {detail}
         </AppText>
       </View>
     </RadioOption>
@@ -32,7 +32,8 @@ export default function PlanOption({ plan, ...optionProps }) {
 
 function createStyles({ splitRow }) {
   return StyleSheet.create({
-    content: { ...splitRow, flex: 1, paddingVertical: 4 },
-    labels: { flexShrink: 1 },
+    titleRow: splitRow,
+    content: { flex: 1, paddingVertical: 4 },
+    price: { flexShrink: 1 },
   });
 }

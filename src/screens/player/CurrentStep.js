@@ -4,6 +4,7 @@ import { CheckIcon, FixedText, Touchable } from '../../components/ui';
 import { getCurrentStep } from '../../domain/sessionQueries';
 import { useStores } from '../../hooks/useAppContext';
 import { useStyles } from '../../hooks/useStyles';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import CountdownDigits from './CountdownDigits';
 import { usePlayerColors } from './usePlayerColors';
 
@@ -20,14 +21,17 @@ export default function CurrentStep({ session }) {
   const { height } = useWindowDimensions();
   const { text, textStyle, controlStyle } = usePlayerColors(session.materialId);
   const { completeStep } = useStores().session.getState();
+  const { isShort } = useWindowClass();
   const stepName = getCurrentStep(session).nameSnapshot;
+  const isLongName = stepName.length > LONG_NAME_LENGTH;
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <View style={[styles.nameArea, { minHeight: getNameAreaHeight(height) }]}>
         <FixedText
           role="heading"
-          variant={stepName.length > LONG_NAME_LENGTH ? 'heading' : 'stepName'}
+          variant={isLongName ? 'heading' : 'stepName'}
+          allowFontScaling={!isShort}
           align="center"
           style={textStyle}
         >

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
   AppText,
@@ -16,14 +16,13 @@ import { formatElapsedTime } from '../../domain/format';
 import { formatOutcomeCounts } from '../../domain/history';
 import { getElapsedSec, listCompletedSteps } from '../../domain/sessionQueries';
 import { useStyles } from '../../hooks/useStyles';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import NamedDuration from './NamedDuration';
 import PermissionNote from './PermissionNote';
 
-const MIN_WINDOW_HEIGHT_FOR_ICON = 700;
-
 export default function FinishCard({ session, onDismiss }) {
   const styles = useStyles(createStyles);
-  const { height } = useWindowDimensions();
+  const { isShort } = useWindowClass();
   const completedSteps = listCompletedSteps(session);
 
   function renderStep({ stepIndex, nameSnapshot, outcome, actualSec }, index) {
@@ -49,7 +48,7 @@ export default function FinishCard({ session, onDismiss }) {
     <>
       <StorageNotices />
       <View style={styles.heading}>
-        {height >= MIN_WINDOW_HEIGHT_FOR_ICON && (
+        {!isShort && (
           <View style={styles.icon}>
             <IconCircle icon={CheckIcon} variant="accent" size={76} iconSize={40} />
           </View>
@@ -103,6 +102,6 @@ function createStyles({ colors, row, spacing, splitRow }) {
     cardContent: { gap: spacing.gap },
     stepRow: { ...row, gap: 12, paddingVertical: 8 },
     stepText: { ...splitRow, flex: 1 },
-    stepName: { flexBasis: 130, flexGrow: 1, flexShrink: 1, minWidth: 0 },
+    stepName: { flexBasis: 110, flexGrow: 1, flexShrink: 1, minWidth: 0 },
   });
 }

@@ -30,6 +30,7 @@ import {
 } from '../../hooks/useAppContext';
 import { useRoutineLauncher } from '../../hooks/useRoutineLauncher';
 import { useTickingTime } from '../../hooks/useTickingTime';
+import { useWindowClass } from '../../hooks/useWindowClass';
 
 const STATUS_DISPLAYS = {
   running: { icon: ChevronUpIcon, detail: 'Running now' },
@@ -57,6 +58,7 @@ function useEndTimeText(durationMs) {
 
 export default function RoutineCard({ routineId }) {
   const navigation = useNavigation();
+  const { isNarrow } = useWindowClass();
   const launchRoutine = useRoutineLauncher();
   const { name, materialId, schedule, durationMs, summary } = useRoutineStore(
     useShallow((state) => selectCardFields(state, routineId)),
@@ -87,8 +89,8 @@ export default function RoutineCard({ routineId }) {
         <CardHeader title={name} style={styles.header}>
           {hasReminder && <Badge icon={BellIcon} label={scheduleText} />}
         </CardHeader>
-        <InsetPanel>
-          <MaterialTile materialId={materialId} />
+        <InsetPanel style={isNarrow && styles.narrowPanel}>
+          <MaterialTile materialId={materialId} size={isNarrow ? 40 : 52} />
           <TextPair title={summary} detail={detail} />
           <IconCircle
             icon={statusDisplay?.icon ?? PlayIcon}
@@ -112,5 +114,6 @@ export default function RoutineCard({ routineId }) {
 
 const styles = StyleSheet.create({
   header: { marginRight: 38 },
+  narrowPanel: { gap: 8, paddingHorizontal: 8 },
   editButton: { position: 'absolute', top: 5, right: 6 },
 });
