@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import { buildNamePattern } from '../../test/support/namePattern.mjs';
+
 /** Monday 11 January 2027, 7:33 AM in BROWSER_OPTIONS' time zone. */
 const START_TIME = new Date('2027-01-11T07:33:00-05:00');
 
@@ -12,10 +14,8 @@ export async function openApp(page, scenarioName = 'fresh') {
   await page.getByRole('heading').first().waitFor();
 }
 
-/** Matches an accessible name, which may continue with details after a comma. */
 export function getControl(page, name, role = 'button') {
-  const escapedName = name.replace(/[$()*+.?[\\\]^{|}/]/g, '\\$&');
-  return page.getByRole(role, { name: new RegExp(`^${escapedName}(,|$)`) }).last();
+  return page.getByRole(role, { name: buildNamePattern(name) }).last();
 }
 
 /** Clicks the buttons with these names, in order. */

@@ -13,9 +13,16 @@ export async function emulateSafeArea(page, insets) {
 function installFontScaling(fontScale) {
   function getMaxScale(element) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
-    const props = element[fiberKey]?.return?.memoizedProps ?? {};
-    const textProps = element[fiberKey]?.return?.return?.memoizedProps ?? {};
-    const { allowFontScaling, maxFontSizeMultiplier } = { ...textProps, ...props };
+    const props = {};
+    // Collects the props of the components between this element and its parent element.
+    for (
+      let fiber = element[fiberKey].return;
+      typeof fiber.type !== 'string';
+      fiber = fiber.return
+    ) {
+      Object.assign(props, fiber.memoizedProps);
+    }
+    const { allowFontScaling, maxFontSizeMultiplier } = props;
     return allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? Infinity);
   }
 
