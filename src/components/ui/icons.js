@@ -10,7 +10,6 @@ export { default as ClockIcon } from 'lucide-react-native/icons/clock';
 export { default as CopyIcon } from 'lucide-react-native/icons/copy';
 export { default as DownloadIcon } from 'lucide-react-native/icons/download';
 export { default as DropletIcon } from 'lucide-react-native/icons/droplet';
-export { default as GripIcon } from 'lucide-react-native/icons/grip-vertical';
 export { default as HistoryIcon } from 'lucide-react-native/icons/history';
 export { default as InfoIcon } from 'lucide-react-native/icons/info';
 export { default as MinusIcon } from 'lucide-react-native/icons/minus';

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -20,6 +20,8 @@ function StepRow({ stepId, index, stepCount, isNew, onEditDuration }) {
   const { colors, spacing } = useTheme();
   const { deleteStep, moveStep, updateStep } = useStores().routines.getState();
   const step = useRoutineStore((state) => state.steps.find(({ id }) => id === stepId));
+  // The delete action's content mounts at the first swipe, which keeps 100 rows light.
+  const [wasSwiped, setWasSwiped] = useState(false);
   // The sortable list unmounts a deleted row one render after the store drops its step.
   if (!step) return null;
 
@@ -33,6 +35,7 @@ function StepRow({ stepId, index, stepCount, isNew, onEditDuration }) {
   }
 
   function renderDeleteAction() {
+    if (!wasSwiped) return <View style={styles.deleteAction} />;
     return (
       <View aria-hidden style={styles.deleteAction}>
         <TrashIcon size={19} color={colors.onDanger} />
@@ -49,6 +52,7 @@ function StepRow({ stepId, index, stepCount, isNew, onEditDuration }) {
         renderRightActions={renderDeleteAction}
         rightThreshold={DELETE_THRESHOLD}
         overshootRight={false}
+        onSwipeableOpenStartDrag={() => setWasSwiped(true)}
         onSwipeableWillOpen={handleDelete}
       >
         <View style={styles.row}>
