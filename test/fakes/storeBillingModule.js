@@ -54,7 +54,7 @@ export function createFakeStoreKitModule() {
   };
 }
 
-export const PLAY_PRODUCT_IDS = { subs: 'app.tidestep.pro', inapp: 'app.tidestep.pro.lifetime' };
+const PLAY_PRODUCT_IDS = { subs: 'app.tidestep.pro', inapp: 'app.tidestep.pro.lifetime' };
 
 export function buildPricingPhase(price, billingPeriod, billingCycleCount = 0) {
   const priceAmountMicros = Math.round(price * 1e6);

@@ -1,7 +1,6 @@
 export { default as ArrowLeftIcon } from 'lucide-react-native/icons/arrow-left';
 export { default as ArrowUpDownIcon } from 'lucide-react-native/icons/arrow-up-down';
 export { default as BellIcon } from 'lucide-react-native/icons/bell';
-export { default as ChartIcon } from 'lucide-react-native/icons/chart-column';
 export { default as CheckIcon } from 'lucide-react-native/icons/check';
 export { default as ChevronDownIcon } from 'lucide-react-native/icons/chevron-down';
 export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-right';
