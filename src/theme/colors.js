@@ -45,7 +45,7 @@ export const DARK_COLORS = {
   backdrop: 'rgba(0, 0, 0, 0.6)',
   overlayControl: 'rgba(0, 0, 0, 0.26)',
   overlayBorder: 'rgba(255, 255, 255, 0.3)',
-  toast: '#223732',
+  toast: '#2E4A43',
   onToast: '#FFFFFF',
   toastAction: '#70E7BB',
 };

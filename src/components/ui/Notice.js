@@ -4,32 +4,35 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles } from '../../hooks/useStyles';
 import AppText from './AppText';
 import Button from './Button';
+import FixedText from './FixedText';
 import IconButton from './IconButton';
 import IconCircle from './IconCircle';
 import { CloseIcon, InfoIcon } from './icons';
 
-/** An inline note, announced when it appears. */
+/** An inline note, announced when it appears. `isPinned` marks one outside a scroll view. */
 export default function Notice({
   message,
   icon = InfoIcon,
   actionLabel,
   onAction,
   onDismiss,
+  isPinned = false,
   style,
 }) {
   const styles = useStyles(createStyles);
+  const MessageText = isPinned ? FixedText : AppText;
   useAnnouncement(message);
 
   return (
     <View style={[styles.notice, !onDismiss && styles.paddedNotice, style]}>
       <IconCircle icon={icon} variant="soft" iconSize={19} />
       <View style={styles.content}>
-        <AppText
+        <MessageText
           variant="secondary"
           style={actionLabel ? styles.messageAboveAction : styles.message}
         >
           {message}
-        </AppText>
+        </MessageText>
         {actionLabel ? <Button variant="text" label={actionLabel} onPress={onAction} /> : null}
       </View>
       {onDismiss && (

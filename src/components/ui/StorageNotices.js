@@ -16,10 +16,14 @@ export default function StorageNotices() {
   return (
     <View style={styles.notices}>
       {hasWriteError && (
-        <Notice message="Your changes aren’t saved yet. Your phone may be out of space. Tidestep keeps trying." />
+        <Notice
+          isPinned
+          message="Your changes aren’t saved yet. Your phone may be out of space. Tidestep keeps trying."
+        />
       )}
       {hasCorruptValue && (
         <Notice
+          isPinned
           message="Some saved data couldn’t be read. Tidestep kept a copy of it and loaded the rest."
           onDismiss={acknowledgeCorruptValue}
         />

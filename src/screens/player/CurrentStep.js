@@ -19,7 +19,7 @@ function getNameAreaHeight(windowHeight) {
 export default function CurrentStep({ session }) {
   const styles = useStyles(createStyles);
   const { height } = useWindowDimensions();
-  const { text, textStyle, controlStyle } = usePlayerColors(session.materialId);
+  const { background, text, textStyle, controlStyle } = usePlayerColors(session.materialId);
   const { completeStep } = useStores().session.getState();
   const { isShort } = useWindowClass();
   const stepName = getCurrentStep(session).nameSnapshot;
@@ -40,13 +40,15 @@ export default function CurrentStep({ session }) {
       </View>
       <CountdownDigits session={session} color={text} />
       {session.state === 'paused' ? (
-        <FixedText variant="bodyStrong" align="center" style={[styles.pausedText, textStyle]}>
-          Paused. Take your time.
-        </FixedText>
+        <View style={[styles.pill, { backgroundColor: background }]}>
+          <FixedText variant="bodyStrong" style={textStyle}>
+            Paused. Take your time.
+          </FixedText>
+        </View>
       ) : (
         <Touchable
           onPress={() => completeStep(session.currentStepIndex)}
-          style={[styles.completeButton, controlStyle]}
+          style={[styles.pill, controlStyle]}
         >
           <CheckIcon size={20} color={text} />
           <FixedText variant="button" style={textStyle}>
@@ -62,13 +64,12 @@ function createStyles({ radius, row, spacing }) {
   return StyleSheet.create({
     content: { alignItems: 'center', paddingHorizontal: spacing.page },
     nameArea: { alignSelf: 'stretch', justifyContent: 'flex-end' },
-    pausedText: { paddingVertical: 14 },
-    completeButton: {
+    pill: {
       ...row,
       minHeight: 48,
       gap: 8,
       marginTop: 6,
-      paddingHorizontal: 28,
+      paddingHorizontal: 22,
       borderRadius: radius.round,
     },
   });
