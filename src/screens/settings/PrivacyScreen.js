@@ -5,7 +5,7 @@ const SECTIONS = {
     'Routines, history and settings are stored only on this phone. Tidestep has no account and no server, and it keeps your data out of cloud backups.',
   'No tracking': 'There are no analytics, ads or trackers. We can’t see what you do in Tidestep.',
   'Notifications and widgets':
-    'Reminders and step alerts are created on this phone. Along with widgets and the live activity, they can show routine and step names on your lock screen. On Android, other apps can read the picture that a widget shows.',
+    'Reminders and step alerts are created on this phone. Along with widgets and the live activity, they can show routine and step names on your lock screen.',
   Purchases:
     'Your phone’s app store handles payment under its own privacy policy. Tidestep learns which plan you have, and never sees your name or payment details.',
   'Backups and deletion':
