@@ -7,12 +7,12 @@ const APP_PATHS = ['./src', './App.js', './index.js'];
 const IMPORT_ZONES = [
   {
     target: './src/domain',
-    from: './src',
-    except: ['./domain'],
-    message: 'src/domain imports nothing else from src.',
+    from: '.',
+    except: ['./src/domain', './node_modules'],
+    message: 'src/domain imports nothing else from the project.',
   },
   {
-    target: ['./src/!(services)/**', './App.js'],
+    target: ['./src/!(services)/**', './src/*.js', './App.js'],
     from: './src/services',
     message: 'Only the entries import service modules. Use the services argument or context.',
   },
@@ -22,6 +22,11 @@ const IMPORT_ZONES = [
     message: 'The production bundle excludes dev, test, e2e and scripts.',
   },
 ];
+
+const IMPURE_PACKAGE_PATTERN = {
+  regex: '^(?!\\.|date-fns/|unicode-segmenter/|valibot$)',
+  message: 'src/domain imports no package except date-fns, unicode-segmenter and valibot.',
+};
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'coverage', 'test-results']),
@@ -53,10 +58,17 @@ module.exports = defineConfig([
   {
     files: ['src/domain/**'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@react*', 'zustand*'] }],
+      'no-restricted-imports': ['error', { patterns: [IMPURE_PACKAGE_PATTERN] }],
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'Take nowMs as a parameter.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+          message: 'Take nowMs as a parameter.',
+        },
       ],
     },
   },
