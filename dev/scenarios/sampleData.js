@@ -25,6 +25,7 @@ import { getMonthKey } from '../../src/domain/storageKeys';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../src/domain/time';
 
 const START_HOURS = [7, 8, 18, 22];
+const SKIP_AFTER_MS = 8000;
 
 let idCount = 0;
 
@@ -114,9 +115,13 @@ function simulateSession(bundle, startMs, seed) {
     if (stepIndex === 2 && seed % 7 === 1) return endSession(session, stepStartMs + MS_PER_MINUTE);
     if (nameSnapshot === 'Wash' && seed % 4 > 0) session = extendStep(session, stepStartMs);
 
-    const isSkipped = stepIndex === 2 && seed % 3 === 0;
-    stepStartMs = isSkipped ? stepStartMs + 8000 : getNextTimeoutMs(session);
-    session = (isSkipped ? skipStep : completeStep)(session, stepStartMs);
+    if (stepIndex === 2 && seed % 3 === 0) {
+      stepStartMs += SKIP_AFTER_MS;
+      session = skipStep(session, stepStartMs);
+    } else {
+      stepStartMs = getNextTimeoutMs(session);
+      session = completeStep(session, stepStartMs);
+    }
   }
   return session;
 }
@@ -138,8 +143,9 @@ function createSampleHistory(collections, { sessionCount, hasGaps = false }) {
       };
       const startMs = set(subDays(Date.now(), dayOffset), time).getTime();
       const isGap = hasGaps && (seed % 13 > 7 - index || Math.floor(dayOffset / 14) === 2);
-      if (!isGap && startMs < Date.now() - MS_PER_HOUR)
+      if (!isGap && startMs < Date.now() - MS_PER_HOUR) {
         sessions.push(simulateSession(bundle, startMs, seed));
+      }
     });
   }
   return Object.fromEntries(groupRecords(sessions.slice(0, sessionCount), getMonthKey));
@@ -149,4 +155,10 @@ function createSampleHistory(collections, { sessionCount, hasGaps = false }) {
 export function createStoredValues(collections, historyOptions = { sessionCount: 0 }) {
   const settings = { ...DEFAULT_SETTINGS, templatesSeeded: true };
   return { ...collections, settings, ...createSampleHistory(collections, historyOptions) };
+}
+
+/** Returns the stored values of an app that has cached `plan`. The plan 'none' has no value. */
+export function createEntitlementValues(plan = 'none') {
+  if (plan === 'none') return {};
+  return { entitlement: { isPro: true, plan, expiresAt: null, checkedAt: null } };
 }

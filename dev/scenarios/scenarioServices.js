@@ -1,5 +1,6 @@
 import { createFakeBilling } from '../fakes/billing';
 import { SCENARIOS } from './index';
+import { createEntitlementValues } from './sampleData';
 
 function createPrefixedStorage(storage, prefix) {
   return {
@@ -16,10 +17,8 @@ function createPrefixedStorage(storage, prefix) {
 async function seedStorageOnce({ createValues, plan }, appStorage, fakeStorage) {
   if (await fakeStorage.getItem('isSeeded')) return;
 
-  const cachedValues = plan && {
-    entitlement: { isPro: true, plan, expiresAt: null, checkedAt: null },
-  };
-  for (const [key, value] of Object.entries({ ...createValues?.(), ...cachedValues })) {
+  const values = { ...createValues?.(), ...createEntitlementValues(plan) };
+  for (const [key, value] of Object.entries(values)) {
     await appStorage.setItem(key, typeof value === 'string' ? value : JSON.stringify(value));
   }
   await fakeStorage.setItem('isSeeded', 'true');

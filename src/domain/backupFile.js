@@ -18,6 +18,7 @@ export const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1000 * 1000;
 
 const BACKUP_FORMAT = 'tidestep-backup';
+const JSON_OBJECT_START_PATTERN = /^\{\s*("|$)/;
 
 function createCollectionSchema(recordSchema) {
   return v.pipe(
@@ -78,7 +79,9 @@ export function parseBackup(text) {
   if (jsonText === '') return { issue: 'empty' };
 
   const json = v.safeParse(JsonSchema, jsonText);
-  if (!json.success) return { issue: /^\{\s*("|$)/.test(jsonText) ? 'truncated' : 'foreign' };
+  if (!json.success) {
+    return { issue: JSON_OBJECT_START_PATTERN.test(jsonText) ? 'truncated' : 'foreign' };
+  }
   if (json.output?.format !== BACKUP_FORMAT) return { issue: 'foreign' };
   if (json.output.schemaVersion > SCHEMA_VERSION) return { issue: 'newerVersion' };
 

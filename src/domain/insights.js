@@ -1,13 +1,13 @@
 // Every function here takes ended sessions, newest first.
 import { startOfWeek } from 'date-fns/startOfWeek';
 
+import { padTwoDigits } from './format';
 import { MAX_STEP_DURATION_SEC } from './limits';
 import { clampNumber, getMedian, sortNumbers } from './numbers';
 import { groupRecords } from './records';
 import { findRoutine } from './routineQueries';
 import { getMonthKey } from './storageKeys';
 import { MINUTES_PER_HOUR, parseTimestamp, SECONDS_PER_MINUTE } from './time';
-import { padTwoDigits } from './format';
 
 export const INSIGHT_MONTH_COUNT = 3;
 
@@ -66,8 +66,8 @@ export function listTypicalStarts(sessions, routines) {
 /** Returns `{ step, suggestedSec }` for each of `steps` whose usual time differs from its plan. */
 export function listDurationSuggestions(sessions, steps) {
   const doneSteps = sessions
-    .flatMap((item) => item.steps)
-    .filter((item) => item.outcome === 'done');
+    .flatMap((session) => session.steps)
+    .filter((sessionStep) => sessionStep.outcome === 'done');
   const samplesByStepId = groupRecords(doneSteps, (sessionStep) => sessionStep.stepId);
 
   return steps.flatMap((step) => {

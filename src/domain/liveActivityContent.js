@@ -12,7 +12,7 @@ import {
 import { MS_PER_SECOND } from './time';
 
 // ActivityKit rejects content over 4 KB, and one grapheme has no size limit.
-const MAX_STEP_COUNT = 4;
+const MAX_SENT_STEP_COUNT = 4;
 const MAX_NAME_CODE_UNITS = 160;
 
 // iOS marks content as stale no sooner than 120 s after its update.
@@ -54,7 +54,7 @@ function buildPause(session, nowMs) {
 export function buildLiveActivityContent(session, nowMs) {
   const isPaused = session.state === 'paused';
   const boundaries = listStepBoundaries(session, nowMs);
-  const [currentStep, ...upcomingSteps] = boundaries.slice(0, MAX_STEP_COUNT).map(buildStep);
+  const [currentStep, ...upcomingSteps] = boundaries.slice(0, MAX_SENT_STEP_COUNT).map(buildStep);
   const endsBeforeStale = getRemainingMs(session, nowMs) < MIN_STALE_DELAY_MS - STALE_TOLERANCE_MS;
 
   return {

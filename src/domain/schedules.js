@@ -1,7 +1,6 @@
 import { format } from 'date-fns/format';
 
 import { formatClockTime } from './format';
-import { sumNumbers } from './numbers';
 
 /** Indexed by ISO weekday. */
 export const WEEKDAY_NAMES = {
@@ -14,7 +13,7 @@ export const WEEKDAY_NAMES = {
   7: 'Sunday',
 };
 
-const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export const DEFAULT_SCHEDULE_FIELDS = {
   weekdays: ALL_WEEKDAYS,
@@ -23,7 +22,9 @@ export const DEFAULT_SCHEDULE_FIELDS = {
   notificationIds: [],
 };
 
-const WEEKDAY_SET_NAMES = { 1234567: 'Daily', 12345: 'Weekdays', 67: 'Weekends' };
+/** Each key lists ISO weekdays in ascending order. */
+const WEEKDAY_SET_NAMES = { '1,2,3,4,5,6,7': 'Daily', '1,2,3,4,5': 'Weekdays', '6,7': 'Weekends' };
+
 const RESERVED_SESSION_ALERT_COUNT = 20;
 
 export function parseTimeLocal(timeLocal) {
@@ -72,7 +73,7 @@ export function toggleWeekday(weekdays, toggledWeekday) {
 }
 
 export function isWithinReminderLimit(schedules, maxPendingCount) {
-  const reminderCount = sumNumbers(schedules.map((item) => listReminderTriggers(item).length));
+  const reminderCount = schedules.flatMap(listReminderTriggers).length;
   return reminderCount <= maxPendingCount - RESERVED_SESSION_ALERT_COUNT;
 }
 
@@ -80,8 +81,8 @@ export function isWithinReminderLimit(schedules, maxPendingCount) {
 export function applyReminderLimit(schedules, maxPendingCount) {
   const limitedSchedules = [];
   for (const schedule of schedules) {
-    const fits = isWithinReminderLimit([...limitedSchedules, schedule], maxPendingCount);
-    limitedSchedules.push(fits ? schedule : updateSchedule(schedule, { enabled: false }));
+    const isWithinLimit = isWithinReminderLimit([...limitedSchedules, schedule], maxPendingCount);
+    limitedSchedules.push(isWithinLimit ? schedule : updateSchedule(schedule, { enabled: false }));
   }
   return limitedSchedules;
 }
@@ -104,7 +105,7 @@ export function formatTimeLocal(timeLocal, uses24HourClock) {
 export function formatSchedule({ weekdays, timeLocal }, { firstWeekday, uses24HourClock }) {
   const selectedWeekdays = listWeekdays(firstWeekday).filter((day) => weekdays.includes(day));
   const weekdayText =
-    WEEKDAY_SET_NAMES[[...selectedWeekdays].sort().join('')] ??
+    WEEKDAY_SET_NAMES[[...selectedWeekdays].sort().join(',')] ??
     selectedWeekdays.map((weekday) => WEEKDAY_NAMES[weekday].slice(0, 3)).join(', ');
   return `${weekdayText} ${formatTimeLocal(timeLocal, uses24HourClock)}`;
 }

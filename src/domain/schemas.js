@@ -2,7 +2,8 @@ import * as v from 'valibot';
 
 import { APP_ICON_IDS, CHIME_PACK_IDS, MATERIAL_IDS } from './catalog';
 import { MAX_STEP_COUNT, MAX_STEP_DURATION_SEC, MIN_STEP_DURATION_SEC } from './limits';
-import { isValidName, normalizeName } from './names';
+import { isValidName, MAX_NAME_LENGTH, normalizeName } from './names';
+import { ALL_WEEKDAYS } from './schedules';
 import { isSessionActive } from './sessionQueries';
 import { formatTimestamp, parseTimestamp } from './time';
 
@@ -18,7 +19,7 @@ const IRREGULAR_WHITESPACE_PATTERN = /^\s|[\r\n\t]|\s$/;
 const IdSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 const NameSchema = v.pipe(
   v.string(),
-  v.check(isValidName, 'Expected 1 to 40 characters'),
+  v.check(isValidName, `Expected 1 to ${MAX_NAME_LENGTH} characters`),
   v.transform((name) => (IRREGULAR_WHITESPACE_PATTERN.test(name) ? normalizeName(name) : name)),
   v.nonEmpty(),
 );
@@ -61,7 +62,7 @@ export const StepSchema = v.object({
 export const ScheduleSchema = v.object({
   id: IdSchema,
   routineId: IdSchema,
-  weekdays: v.array(v.picklist([1, 2, 3, 4, 5, 6, 7])),
+  weekdays: v.array(v.picklist(ALL_WEEKDAYS)),
   timeLocal: v.pipe(v.string(), v.isoTime()),
   enabled: v.boolean(),
   notificationIds: v.array(v.string()),

@@ -136,6 +136,7 @@ export function restoreSession(snapshot, snapshotMs, nowMs) {
 /** Returns the time at which an active session's step, or its pause, times out. */
 export function getNextTimeoutMs(session) {
   if (session.state === 'running') return parseTimestamp(session.stepEndsAt);
+  // A pause of exactly MAX_PAUSE_MS can still be resumed.
   return parseTimestamp(session.pausedAt) + MAX_PAUSE_MS + 1;
 }
 

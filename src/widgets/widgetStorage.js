@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { JsonSchema } from '../domain/schemas';
 import { STORAGE_KEYS } from '../domain/storageKeys';
 import { WidgetRoutineIdsSchema, WidgetSnapshotSchema } from '../domain/widgetSnapshot';
 import { logError } from '../utils/logError';
@@ -9,7 +10,7 @@ async function readValue(storage, key, schema, emptyValue) {
   const json = await storage.getItem(key);
   if (json === null) return emptyValue;
 
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), json);
+  const result = v.safeParse(v.pipe(JsonSchema, schema), json);
   if (result.success) return result.output;
 
   logError(`parse ${key}`, v.summarize(result.issues));
