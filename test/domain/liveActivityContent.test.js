@@ -4,15 +4,11 @@ import { MAX_STEP_COUNT, MAX_STEP_DURATION_SEC } from '../../src/domain/limits';
 import { buildLiveActivityContent } from '../../src/domain/liveActivityContent';
 import { isValidName, MAX_NAME_LENGTH } from '../../src/domain/names';
 import { advanceSession, extendStep, pauseSession } from '../../src/domain/session';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../../src/domain/time';
-import { buildRoutine, buildRunningSession, NOW_MS } from '../support/builders';
+import { MS_PER_SECOND } from '../../src/domain/time';
+import { buildRoutine, buildRunningSession, getTimeMs, NOW_MS } from '../support/builders';
 
 const ACTIVITY_KIT_LIMIT_BYTES = 4000;
 const KISS_EMOJI = '👩🏽‍❤️‍💋‍👨🏿';
-
-function addMinutes(minutes) {
-  return NOW_MS + minutes * MS_PER_MINUTE;
-}
 
 function buildLargestSession(name) {
   const stepDefinitions = Array(MAX_STEP_COUNT).fill([name, MAX_STEP_DURATION_SEC]);
@@ -31,44 +27,44 @@ function measureContentBytes(session) {
 
 describe('a running session', () => {
   test('has its current step, its upcoming steps and its end time', () => {
-    const session = advanceSession(buildRunningSession(), addMinutes(3));
+    const session = advanceSession(buildRunningSession(), getTimeMs(3));
 
-    expect(buildLiveActivityContent(session, addMinutes(3)).state).toEqual({
+    expect(buildLiveActivityContent(session, getTimeMs(3)).state).toEqual({
       routineName: 'Morning',
       materialId: 'water',
       link: 'tidestep://player',
       stepPositionText: 'Step 2 of 4',
-      currentStep: { name: 'Wash', startsAtMs: addMinutes(2), endsAtMs: addMinutes(7) },
+      currentStep: { name: 'Wash', startsAtMs: getTimeMs(2), endsAtMs: getTimeMs(7) },
       upcomingSteps: [
-        { name: 'Dress', startsAtMs: addMinutes(7), endsAtMs: addMinutes(12) },
-        { name: 'Breakfast', startsAtMs: addMinutes(12), endsAtMs: addMinutes(27) },
+        { name: 'Dress', startsAtMs: getTimeMs(7), endsAtMs: getTimeMs(12) },
+        { name: 'Breakfast', startsAtMs: getTimeMs(12), endsAtMs: getTimeMs(27) },
       ],
-      endsAtMs: addMinutes(27),
+      endsAtMs: getTimeMs(27),
       pause: null,
       showsTimetable: false,
     });
   });
 
   test('becomes stale when its current step ends', () => {
-    expect(buildLiveActivityContent(buildRunningSession(), NOW_MS).staleAtMs).toBe(addMinutes(2));
+    expect(buildLiveActivityContent(buildRunningSession(), NOW_MS).staleAtMs).toBe(getTimeMs(2));
   });
 
   test('moves every later time by 2 minutes after extendStep', () => {
-    const session = extendStep(buildRunningSession(), addMinutes(1));
+    const session = extendStep(buildRunningSession(), getTimeMs(1));
 
-    expect(buildLiveActivityContent(session, addMinutes(1))).toMatchObject({
+    expect(buildLiveActivityContent(session, getTimeMs(1))).toMatchObject({
       state: {
-        currentStep: { startsAtMs: NOW_MS, endsAtMs: addMinutes(4) },
-        endsAtMs: addMinutes(29),
+        currentStep: { startsAtMs: NOW_MS, endsAtMs: getTimeMs(4) },
+        endsAtMs: getTimeMs(29),
       },
-      staleAtMs: addMinutes(4),
+      staleAtMs: getTimeMs(4),
     });
   });
 
   test('has no upcoming steps on its last step', () => {
-    const session = advanceSession(buildRunningSession(), addMinutes(13));
+    const session = advanceSession(buildRunningSession(), getTimeMs(13));
 
-    expect(buildLiveActivityContent(session, addMinutes(13)).state.upcomingSteps).toEqual([]);
+    expect(buildLiveActivityContent(session, getTimeMs(13)).state.upcomingSteps).toEqual([]);
   });
 
   test('includes the steps that are not sent in its end time', () => {
@@ -77,11 +73,11 @@ describe('a running session', () => {
     const { state } = buildLiveActivityContent(session, NOW_MS);
 
     expect(state.upcomingSteps).toHaveLength(3);
-    expect(state.endsAtMs).toBe(addMinutes(300));
+    expect(state.endsAtMs).toBe(getTimeMs(300));
   });
 
   test('shows the timetable when its step ends before iOS can mark it as stale', () => {
-    const { state } = buildLiveActivityContent(buildRunningSession(), addMinutes(1));
+    const { state } = buildLiveActivityContent(buildRunningSession(), getTimeMs(1));
 
     expect(state.showsTimetable).toBe(true);
   });
@@ -94,8 +90,8 @@ describe('a running session', () => {
 });
 
 describe('a paused session', () => {
-  const session = pauseSession(buildRunningSession(), addMinutes(0.5));
-  const content = buildLiveActivityContent(session, addMinutes(60));
+  const session = pauseSession(buildRunningSession(), getTimeMs(0.5));
+  const content = buildLiveActivityContent(session, getTimeMs(60));
 
   test('has the countdown and fill from the time of the pause', () => {
     expect(content.state.pause).toEqual({ countdownText: '01:30', fillFraction: 0.75 });

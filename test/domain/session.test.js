@@ -17,13 +17,9 @@ import {
   shouldDiscardSession,
 } from '../../src/domain/sessionQueries';
 import { formatTimestamp, MS_PER_HOUR, MS_PER_MINUTE } from '../../src/domain/time';
-import { buildFinishedSession, buildRunningSession, NOW_MS } from '../support/builders';
+import { buildFinishedSession, buildRunningSession, getTimeMs, NOW_MS } from '../support/builders';
 
 const runningSession = buildRunningSession();
-
-function getTimeMs(elapsedMinutes) {
-  return NOW_MS + elapsedMinutes * MS_PER_MINUTE;
-}
 
 function listOutcomes(session) {
   return session.steps.map((step) => step.outcome);

@@ -1,19 +1,13 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { parseSource } from '../../scripts/native/syntax.mjs';
 import { buildLiveActivityContent } from '../../src/domain/liveActivityContent';
 import { pauseSession } from '../../src/domain/session';
 import { buildWidgetSnapshot } from '../../src/domain/widgetSnapshot';
 import { buildRoutine, buildRunningSession, buildSteps, NOW_MS } from '../support/builders';
+import { listDeclaredFunctions, readSource } from '../support/nativeSource';
 
 const ATTRIBUTES_PATH = 'modules/live-activity/ios/SessionAttributes.swift';
 const SNAPSHOT_PATH = 'targets/widgets/Routine/WidgetSnapshot.swift';
 const JAVASCRIPT_TYPES = { Bool: 'boolean', Double: 'number', String: 'string' };
-
-function readSource(relativePath) {
-  return readFileSync(path.join(__dirname, '../..', relativePath), 'utf8');
-}
 
 /** Returns `{ fieldName: swiftType }` for the struct `structName`. */
 function getStructFields(root, structName) {
@@ -101,7 +95,7 @@ describe.each([
 
   test('calls exactly the functions that Swift declares', () => {
     expect(listCaptures(servicePath, /Module\??\.(\w+)\(/g)).toEqual(
-      listCaptures(modulePath, /AsyncFunction\("(\w+)"\)/g),
+      listDeclaredFunctions(readSource(modulePath)).sort(),
     );
   });
 });

@@ -6,7 +6,7 @@ export function createEmitter() {
       return () => listeners.delete(listener);
     },
     emitEvent: (value) => [...listeners].forEach((listener) => listener(value)),
-    hasListeners: () => listeners.size > 0,
+    getListenerCount: () => listeners.size,
   };
 }
 
@@ -21,7 +21,7 @@ export function createLaunchEmitter() {
       return emitter.addListener(listener);
     },
     emitEvent(value) {
-      if (emitter.hasListeners()) emitter.emitEvent(value);
+      if (emitter.getListenerCount() > 0) emitter.emitEvent(value);
       else launchValue = value;
     },
   };

@@ -1,17 +1,13 @@
+import { createNativeCallSimulator } from './nativeCalls';
+
 /**
  * An in-memory liveActivityService. `activities` holds `{ id, sessionId, isActive, content }` for
  * each activity on the lock screen.
  */
 export function createFakeLiveActivity() {
+  const { simulateNativeCall, setDelayMs, setError } = createNativeCallSimulator();
   let isEnabled = true;
-  let error = null;
-  let delayMs = 0;
   let nextId = 1;
-
-  async function simulateNativeCall() {
-    if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
-    if (error) throw error;
-  }
 
   const fake = {
     activities: [],
@@ -45,13 +41,8 @@ export function createFakeLiveActivity() {
     setEnabled(value) {
       isEnabled = value;
     },
-    /** Every call rejects with `value` until it is set to null. */
-    setError(value) {
-      error = value;
-    },
-    setDelayMs(value) {
-      delayMs = value;
-    },
+    setDelayMs,
+    setError,
   };
   return fake;
 }

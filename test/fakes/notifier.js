@@ -3,6 +3,7 @@ import { getISODay } from 'date-fns/getISODay';
 import { set } from 'date-fns/set';
 
 import { createLaunchEmitter } from './emitter';
+import { createNativeCallSimulator } from './nativeCalls';
 
 /** Returns the first time after `afterMs` at which `request` fires. */
 function getNextFireMs({ fireAt, repeatWeekly, repeatDaily }, afterMs) {
@@ -27,14 +28,8 @@ export function createFakeNotifier({
 } = {}) {
   const entriesById = new Map();
   const responses = createLaunchEmitter();
+  const { simulateNativeCall, setDelayMs, setError } = createNativeCallSimulator();
   let currentPermission = permission;
-  let delayMs = 0;
-  let error = null;
-
-  async function simulateNativeCall() {
-    if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
-    if (error) throw error;
-  }
 
   const fake = {
     maxPendingCount,
@@ -77,9 +72,8 @@ export function createFakeNotifier({
         (entry) => entry.nextFireMs <= Date.now(),
       );
       for (const entry of dueEntries) {
-        if (entry.request.fireAt === undefined)
-          entry.nextFireMs = getNextFireMs(entry.request, Date.now());
-        else entriesById.delete(entry.request.id);
+        if (entry.request.fireAt !== undefined) entriesById.delete(entry.request.id);
+        else entry.nextFireMs = getNextFireMs(entry.request, Date.now());
       }
       return dueEntries.map((entry) => entry.request);
     },
@@ -87,13 +81,8 @@ export function createFakeNotifier({
     setPermission(value) {
       currentPermission = value;
     },
-    setDelayMs(value) {
-      delayMs = value;
-    },
-    /** Every call rejects with `value` until it is set to null. */
-    setError(value) {
-      error = value;
-    },
+    setDelayMs,
+    setError,
   };
   return fake;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakeBilling } from '../../dev/fakes/billing';
 import FakeTimePicker from '../../dev/fakes/TimePicker';
+import { createEntitlementValues } from '../../dev/scenarios/sampleData';
 import { createFakeAppIcon } from './appIcon';
 import { createEmitter } from './emitter';
 import { createFakeFiles } from './files';
@@ -54,9 +55,6 @@ export function createFakeServices({
   notifier,
   accessibility = {},
 } = {}) {
-  const cachedValues = plan !== 'none' && {
-    entitlement: { isPro: true, plan, expiresAt: null, checkedAt: null },
-  };
   return {
     accessibility: createFakeAccessibility(accessibility),
     appIcon: createFakeAppIcon(),
@@ -77,7 +75,7 @@ export function createFakeServices({
     locale: { getPreferences: () => ({ uses24HourClock: false, firstWeekday: 1 }) },
     notifier: createFakeNotifier(notifier),
     splash: { hideSplash: jest.fn() },
-    storage: createFakeStorage({ ...cachedValues, ...storedValues }),
+    storage: createFakeStorage({ ...createEntitlementValues(plan), ...storedValues }),
     TimePicker: FakeTimePicker,
     widgets: createFakeWidgets(),
   };

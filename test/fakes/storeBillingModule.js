@@ -1,28 +1,30 @@
 // Fakes of the two native modules in modules/store-billing, with the records that they return.
 
+import { createEmitter } from './emitter';
+
 export const FREE_ENTITLEMENT = { isPro: false, plan: 'none', expiresAt: null };
 
 export function createNativeError(code) {
   return Object.assign(new Error(`Native error ${code}`), { code: String(code) });
 }
 
-/** Resolves after every promise callback that is already queued. */
-export function flushPromises() {
+/** Resolves after every promise callback that is already queued. It needs no fake timers. */
+export function drainMicrotasks() {
   return new Promise(jest.requireActual('node:timers').setImmediate);
 }
 
-function createEmitter(eventName) {
-  const listeners = new Set();
+function createModuleEvents(eventName) {
+  const updates = createEmitter();
   return {
     addListener(name, listener) {
-      if (name === eventName) listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
+      if (name !== eventName) throw new Error(`Expected event "${eventName}", received "${name}"`);
+      return { remove: updates.addListener(listener) };
     },
     emitUpdate(payload) {
-      [...listeners].forEach((listener) => listener(payload));
-      return flushPromises();
+      updates.emitEvent(payload);
+      return drainMicrotasks();
     },
-    getListenerCount: () => listeners.size,
+    getListenerCount: updates.getListenerCount,
     eventName,
   };
 }
@@ -38,7 +40,7 @@ export function buildTransaction(planId, overrides) {
 
 export function createFakeStoreKitModule() {
   return {
-    ...createEmitter('onTransactionUpdated'),
+    ...createModuleEvents('onTransactionUpdated'),
     getProducts: jest.fn(async (productIds) =>
       ['lifetime', 'monthly', 'yearly']
         .map((planId) => buildStoreKitProduct(planId))
@@ -73,7 +75,7 @@ export function buildPlayPurchase(productType, overrides) {
 
 /** A test edits `account`. `flowUpdate` overrides the event that ends a billing flow. */
 export function createFakePlayModule() {
-  const emitter = createEmitter('onPurchasesUpdated');
+  const emitter = createModuleEvents('onPurchasesUpdated');
   const monthlyPhase = buildPricingPhase(2.99, 'P1M');
   const yearlyPhase = buildPricingPhase(19.99, 'P1Y');
   const trialPhase = buildPricingPhase(0, 'P2W', 1);

@@ -1,11 +1,10 @@
 import { requireNativeModule } from 'expo';
 import { getAppIconName, setAlternateAppIcon } from 'expo-alternate-app-icons';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { Platform } from 'react-native';
 
 import { APP_ICON_IDS, MATERIAL_NAMES } from '../../src/domain/catalog';
 import { appIconService } from '../../src/services/appIconService';
+import { listDeclaredFunctions, readSource } from '../support/nativeSource';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 jest.mock('expo-alternate-app-icons', () => ({
@@ -13,10 +12,8 @@ jest.mock('expo-alternate-app-icons', () => ({
   setAlternateAppIcon: jest.fn(),
 }));
 
-const KOTLIN_SOURCE_PATH = path.join(
-  __dirname,
-  '../../modules/launcher-alias/android/src/main/java/app/tidestep/launcheralias/LauncherAliasModule.kt',
-);
+const KOTLIN_SOURCE_PATH =
+  'modules/launcher-alias/android/src/main/java/app/tidestep/launcheralias/LauncherAliasModule.kt';
 
 function createFakeLauncherAliasModule() {
   const enabledNames = new Set(['.MainActivityWater']);
@@ -111,7 +108,7 @@ describe('Android', () => {
   });
 
   describe('the Kotlin source', () => {
-    const source = readFileSync(KOTLIN_SOURCE_PATH, 'utf8');
+    const source = readSource(KOTLIN_SOURCE_PATH);
 
     test('declares the module name that the service loads', async () => {
       await appIconService.setIcon('water');
@@ -120,9 +117,7 @@ describe('Android', () => {
     });
 
     test('declares the same functions as the fake', () => {
-      const matches = [...source.matchAll(/AsyncFunction\("(\w+)"\)/g)];
-
-      expect(matches.map(([, name]) => name)).toEqual(Object.keys(nativeModule));
+      expect(listDeclaredFunctions(source)).toEqual(Object.keys(nativeModule));
     });
   });
 });

@@ -1,6 +1,4 @@
 import { requireOptionalNativeModule } from 'expo';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { Platform } from 'react-native';
 
 import { billingService } from '../../src/services/billingService';
@@ -12,11 +10,11 @@ import {
   createFakeStoreKitModule,
   createNativeError,
 } from '../fakes/storeBillingModule';
+import { listDeclaredFunctions, readSource } from '../support/nativeSource';
 
 jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
 jest.mock('../../src/utils/logError');
 
-const MODULE_DIRECTORY = path.join(__dirname, '../../modules/store-billing');
 const LIFETIME_ENTITLEMENT = { isPro: true, plan: 'lifetime', expiresAt: null };
 
 const { createNativeModule, queryMethod, lifetimeRecord, update, sourcePath } = Platform.select({
@@ -136,7 +134,7 @@ describe('addEntitlementListener', () => {
 });
 
 describe('the native source', () => {
-  const source = readFileSync(path.join(MODULE_DIRECTORY, sourcePath), 'utf8');
+  const source = readSource(`modules/store-billing/${sourcePath}`);
 
   test('declares the module name that the service loads', async () => {
     await billingService.getPlans();
@@ -145,7 +143,7 @@ describe('the native source', () => {
   });
 
   test('declares the same functions as the fake', () => {
-    const declaredNames = [...source.matchAll(/AsyncFunction\("(\w+)"\)/g)].map(([, name]) => name);
+    const declaredNames = listDeclaredFunctions(source);
     const fakeNames = Object.keys(nativeModule).filter((name) =>
       jest.isMockFunction(nativeModule[name]),
     );

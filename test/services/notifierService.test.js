@@ -6,7 +6,7 @@ import { createFakeServices } from '../fakes/services';
 import { NOW_MS } from '../support/builders';
 import { installFakeClock } from '../support/clock';
 import { launchStores } from '../support/stores';
-import { advanceTime } from '../support/time';
+import { advanceTime, EDIT_DEBOUNCE_MS } from '../support/time';
 
 jest.mock('expo-notifications', () =>
   require('../fakes/expoNotifications').createExpoNotificationsMock(),
@@ -91,7 +91,7 @@ test.each([
   const schedule = { enabled: true, weekdays: [1], timeLocal: '07:00' };
 
   app.routineActions.changeSchedule(app.findRoutine('Morning').id, schedule);
-  await advanceTime(500);
+  await advanceTime(EDIT_DEBOUNCE_MS);
 
   const [{ trigger }] = Notifications.scheduleNotificationAsync.mock.lastCall;
   const { channelId, ...timeFields } = trigger;

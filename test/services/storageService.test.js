@@ -26,7 +26,7 @@ test('a text over 2 MiB reads back unchanged', async () => {
   expect((await storageService.getItem(KEY)) === LONG_TEXT).toBe(true);
 });
 
-test('it is stored in rows under 1 MiB on Android, and in one row on iOS', async () => {
+test('a long text is stored in rows under 1 MiB on Android, and in one row on iOS', async () => {
   const areRowsSmall = (await listStoredRows()).map((row) => Buffer.byteLength(row) < MEBIBYTE);
 
   expect(areRowsSmall).toEqual(Platform.select({ android: [true, true, true], ios: [false] }));
@@ -36,11 +36,11 @@ test('no row splits an emoji', async () => {
   expect((await listStoredRows()).every((row) => row.isWellFormed())).toBe(true);
 });
 
-test('its key is listed once', async () => {
+test('the key of a long text is listed once', async () => {
   expect(await storageService.getAllKeys()).toEqual([KEY]);
 });
 
-test('a shorter text replaces all of it', async () => {
+test('a shorter text replaces every row of a long text', async () => {
   await storageService.setItem(KEY, '[]');
 
   expect((await listStoredRows()).join('')).toBe('[]');

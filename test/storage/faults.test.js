@@ -4,9 +4,8 @@ import STORED_DATA from '../fixtures/stored-data-v1.json';
 import { installFakeClock } from '../support/clock';
 import { listRoutineNames, readUserData } from '../support/storedData';
 import { launchStores } from '../support/stores';
-import { advanceTime, flushPromises } from '../support/time';
+import { advanceTime, flushPromises, RETRY_TIMEOUT_MS } from '../support/time';
 
-const RETRY_TIMEOUT_MS = 10000;
 const LAUNCH_KEYS = [
   'schemaVersion',
   'routines',

@@ -10,9 +10,8 @@ import { buildSteps, NOW_MS } from '../support/builders';
 import { installFakeClock } from '../support/clock';
 import { exportBackup, importBackup, readUserData } from '../support/storedData';
 import { launchStores } from '../support/stores';
-import { advanceTime } from '../support/time';
+import { advanceTime, EDIT_DEBOUNCE_MS } from '../support/time';
 
-const AUTOSAVE_DELAY_MS = 500;
 const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 4, endOnFailure: true };
 
 /** Morning has run for `elapsedMs`, which is within its first three steps. */
@@ -65,7 +64,7 @@ async function interruptEachWrite(prepareApp, action, inspectApp = readUserData)
     storage.writtenKeys = [];
     app.killAfterWrites(writeLimit);
     action(app);
-    await advanceTime(AUTOSAVE_DELAY_MS);
+    await advanceTime(EDIT_DEBOUNCE_MS);
     app.killApp();
     const isComplete = storage.writtenKeys.length < writeLimit;
 
@@ -87,7 +86,7 @@ function checkInitialStates(precedingActionNames, checkScenario) {
       await app.startRoutine('Morning');
       await advanceTime(elapsedMs);
       for (const name of precedingActionNames) await ACTIONS[name](app);
-      await advanceTime(AUTOSAVE_DELAY_MS);
+      await advanceTime(EDIT_DEBOUNCE_MS);
       return app;
     });
   });

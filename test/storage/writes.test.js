@@ -4,7 +4,7 @@ import { buildFinishedSession, buildRunningSession } from '../support/builders';
 import { installFakeClock } from '../support/clock';
 import { buildStoredMonths, exportBackup, isMonthKey } from '../support/storedData';
 import { launchStores } from '../support/stores';
-import { advanceTime, flushPromises, setForeground } from '../support/time';
+import { advanceTime, EDIT_DEBOUNCE_MS, flushPromises, setForeground } from '../support/time';
 
 installFakeClock();
 
@@ -52,7 +52,7 @@ test.each(['routines', 'steps', 'schedules', 'sessions:2027-01'])(
 test('deleted starter routines are not seeded again', async () => {
   const app = await launchStores();
   app.stores.routines.getState().routines.forEach(({ id }) => app.routineActions.deleteRoutine(id));
-  await advanceTime(500);
+  await advanceTime(EDIT_DEBOUNCE_MS);
   app.killApp();
 
   const { stores } = await launchStores(app.services);

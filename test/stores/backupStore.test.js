@@ -9,7 +9,7 @@ import BACKUP from '../fixtures/backup-v1.json';
 import { installFakeClock } from '../support/clock';
 import { exportBackup, importBackup, readUserData } from '../support/storedData';
 import { launchStores } from '../support/stores';
-import { advanceTime, flushPromises } from '../support/time';
+import { advanceTime, flushPromises, RETRY_TIMEOUT_MS } from '../support/time';
 
 jest.mock('../../src/utils/logError');
 
@@ -129,7 +129,7 @@ describe('a starter routine is kept', () => {
 
     await app.startRoutine('Morning');
     app.services.storage.writeError = null;
-    await advanceTime(10000);
+    await advanceTime(RETRY_TIMEOUT_MS);
 
     expect(app.findRoutine('Workday')).toBeDefined();
     expect(app.findRoutine('Morning')).toBeDefined();
@@ -155,7 +155,7 @@ test('an import during a deletion that waits for a retry restores every session'
   importBackup(app, backup);
   await flushPromises();
   app.services.storage.writeError = null;
-  await advanceTime(10000);
+  await advanceTime(RETRY_TIMEOUT_MS);
 
   expect(await app.readHistory()).toEqual(backup.sessions);
 });

@@ -31,6 +31,9 @@ describe('deleteAllData during a running session', () => {
 
   test('ends the session', () => {
     expect(app.getActiveSession()).toBeNull();
+  });
+
+  test('ends the live activity', () => {
     expect(services.liveActivity.activities).toEqual([]);
   });
 

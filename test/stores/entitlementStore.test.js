@@ -11,7 +11,7 @@ function getEntitlement({ stores }) {
 }
 
 test.each(['unavailable', 'slow'])(
-  'launch completes with cached Pro while the store is %s',
+  'launch completes with cached Pro while billing is %s',
   async (billingMode) => {
     const app = await launchStores(createFakeServices({ plan: 'yearly', billingMode }));
 

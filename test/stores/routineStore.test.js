@@ -3,7 +3,7 @@ import { getRoutineBundle } from '../../src/domain/routineBundles';
 import { createFakeServices } from '../fakes/services';
 import { installFakeClock } from '../support/clock';
 import { launchStores } from '../support/stores';
-import { advanceTime } from '../support/time';
+import { advanceTime, EDIT_DEBOUNCE_MS } from '../support/time';
 
 installFakeClock();
 
@@ -62,7 +62,7 @@ describe.each([
     const sessionJson = JSON.stringify(getActiveSession());
 
     routineActions[actionName](...buildArguments(steps[0]));
-    await advanceTime(500);
+    await advanceTime(EDIT_DEBOUNCE_MS);
 
     expect(JSON.stringify(getActiveSession())).toBe(sessionJson);
   });
@@ -82,7 +82,7 @@ test('an untouched new routine is never stored', async () => {
   const { routineActions, services } = await launchRoutines();
 
   routineActions.createDraftRoutine();
-  await advanceTime(500);
+  await advanceTime(EDIT_DEBOUNCE_MS);
 
   expect(services.storage.getValue('routines')).toHaveLength(4);
 });

@@ -21,15 +21,21 @@ test('starting the active routine again keeps its session', async () => {
   expect(app.getActiveSession()).toBe(session);
 });
 
-test('starting another routine records the active one as ended early', async () => {
-  await advanceTime(MS_PER_MINUTE);
+describe('starting another routine', () => {
+  beforeEach(async () => {
+    await advanceTime(MS_PER_MINUTE);
+    await app.startRoutine('Wind-down');
+  });
 
-  await app.startRoutine('Wind-down');
+  test('records the active session as ended early', async () => {
+    expect(await app.readHistory()).toMatchObject([
+      { routineNameSnapshot: 'Morning', state: 'endedEarly' },
+    ]);
+  });
 
-  expect(await app.readHistory()).toMatchObject([
-    { routineNameSnapshot: 'Morning', state: 'endedEarly' },
-  ]);
-  expect(app.getToast().message).toBe('Morning ended early — still counts');
+  test('names the ended session in a toast', () => {
+    expect(app.getToast().message).toBe('Morning ended early — still counts');
+  });
 });
 
 test('deleting the routine leaves its session running', () => {

@@ -2,9 +2,7 @@ import { createFakeServices } from '../fakes/services';
 import { installFakeClock } from '../support/clock';
 import { createServicesAtReminderLimit } from '../support/reminders';
 import { launchStores } from '../support/stores';
-import { advanceTime, setForeground, suspendApp } from '../support/time';
-
-const EDIT_DELAY_MS = 500;
+import { advanceTime, EDIT_DEBOUNCE_MS, setForeground, suspendApp } from '../support/time';
 
 installFakeClock();
 
@@ -12,7 +10,7 @@ async function launchWithReminder(permission = 'granted') {
   const app = await launchStores(createFakeServices({ notifier: { permission } }));
   const routineId = app.findRoutine('Morning').id;
   app.routineActions.changeSchedule(routineId, { enabled: true, weekdays: [1] });
-  await advanceTime(EDIT_DELAY_MS);
+  await advanceTime(EDIT_DEBOUNCE_MS);
   return { ...app, routineId, notifier: app.services.notifier };
 }
 
@@ -20,7 +18,7 @@ test('renaming a routine updates its reminder', async () => {
   const { routineActions, routineId, notifier } = await launchWithReminder();
 
   routineActions.updateRoutine(routineId, { name: 'Dawn' });
-  await advanceTime(EDIT_DELAY_MS);
+  await advanceTime(EDIT_DEBOUNCE_MS);
 
   expect(notifier.listRequests()).toMatchObject([{ title: 'Dawn is ready when you are.' }]);
 });
@@ -29,7 +27,7 @@ test('deleting a routine cancels its reminder', async () => {
   const { routineActions, routineId, notifier } = await launchWithReminder();
 
   routineActions.deleteRoutine(routineId);
-  await advanceTime(EDIT_DELAY_MS);
+  await advanceTime(EDIT_DEBOUNCE_MS);
 
   expect(notifier.listRequests()).toEqual([]);
 });
@@ -37,10 +35,10 @@ test('deleting a routine cancels its reminder', async () => {
 test('restoring a routine schedules its reminder again', async () => {
   const { routineActions, routineId, notifier, runToastAction } = await launchWithReminder();
   routineActions.deleteRoutine(routineId);
-  await advanceTime(EDIT_DELAY_MS);
+  await advanceTime(EDIT_DEBOUNCE_MS);
 
   runToastAction();
-  await advanceTime(EDIT_DELAY_MS);
+  await advanceTime(EDIT_DEBOUNCE_MS);
 
   expect(notifier.listRequests()).toMatchObject([{ title: 'Morning is ready when you are.' }]);
 });
@@ -60,7 +58,7 @@ test('the stored notificationIds are the ids of the pending requests', async () 
   const { routineActions, routineId, notifier, services } = await launchWithReminder();
 
   routineActions.changeSchedule(routineId, { weekdays: [2, 4] });
-  await advanceTime(EDIT_DELAY_MS);
+  await advanceTime(EDIT_DEBOUNCE_MS);
 
   const [{ notificationIds }] = services.storage.getValue('schedules');
   expect(notificationIds).toHaveLength(2);
@@ -72,7 +70,7 @@ test('an edit that changes no reminder schedules nothing', async () => {
   jest.spyOn(notifier, 'schedule');
 
   routineActions.addStep(routineId);
-  await advanceTime(EDIT_DELAY_MS);
+  await advanceTime(EDIT_DEBOUNCE_MS);
 
   expect(notifier.schedule).not.toHaveBeenCalled();
 });
@@ -108,7 +106,7 @@ test('a notifier with a higher maxPendingCount is not held to the iOS limit', as
   const app = await launchStores(createServicesAtReminderLimit({ maxPendingCount: 480 }));
 
   app.routineActions.changeSchedule(app.findRoutine('Routine 1').id, { enabled: true });
-  await advanceTime(EDIT_DELAY_MS);
+  await advanceTime(EDIT_DEBOUNCE_MS);
 
   expect(app.services.notifier.listRequests()).toHaveLength(45);
 });

@@ -6,7 +6,7 @@ import { NOW_MS } from '../support/builders';
 import { installFakeClock } from '../support/clock';
 import { createServicesAtReminderLimit } from '../support/reminders';
 import { launchStores } from '../support/stores';
-import { advanceTime, setForeground } from '../support/time';
+import { advanceTime, EDIT_DEBOUNCE_MS, setForeground } from '../support/time';
 
 jest.mock('../../src/utils/logError');
 
@@ -154,7 +154,7 @@ test('turning on the step end warning during a session adds its alerts', async (
   const app = await startMorning();
 
   app.stores.settings.getState().updateSettings({ stepEndWarningOn: true });
-  await advanceTime(500);
+  await advanceTime(EDIT_DEBOUNCE_MS);
 
   expect(listAlertMinutes(app)).toEqual([2, 6, 7, 11, 12, 26, 27]);
 });

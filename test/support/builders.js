@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { advanceSession, startSession } from '../../src/domain/session';
 import { getSessionEndMs } from '../../src/domain/sessionQueries';
-import { formatTimestamp } from '../../src/domain/time';
+import { formatTimestamp, MS_PER_MINUTE } from '../../src/domain/time';
 
 /** Monday 11 January 2027, 7:30 AM in the tests' time zone. */
 export const NOW_MS = Date.parse('2027-01-11T07:30:00-05:00');
@@ -13,6 +13,11 @@ const MORNING_STEPS = [
   ['Dress', 300],
   ['Breakfast', 900],
 ];
+
+/** Returns the time `elapsedMinutes` after NOW_MS. */
+export function getTimeMs(elapsedMinutes) {
+  return NOW_MS + elapsedMinutes * MS_PER_MINUTE;
+}
 
 export function buildRoutine(overrides) {
   return {

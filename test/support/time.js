@@ -1,5 +1,11 @@
 import { act } from '@testing-library/react-native';
 
+/** The delay after the last edit before it reaches storage, notifications and widgets. */
+export const EDIT_DEBOUNCE_MS = 500;
+
+/** Long enough for the write queue to retry a rejected write. */
+export const RETRY_TIMEOUT_MS = 10000;
+
 /** Moves the clock, runs the timers that become due, and settles their promises. */
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));

@@ -1,22 +1,16 @@
 import { createFakeBilling } from '../../../dev/fakes/billing';
+import { createFakeStorage } from '../../fakes/storage';
 import { FREE_ENTITLEMENT } from '../../fakes/storeBillingModule';
-import { NOW_MS } from '../../support/builders';
+import { installFakeClock } from '../../support/clock';
 
 const listener = jest.fn();
 let storage;
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: NOW_MS });
-  listener.mockClear();
-  const values = new Map();
-  storage = {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => values.set(key, value),
-  };
-});
+installFakeClock();
 
-afterEach(() => {
-  jest.useRealTimers();
+beforeEach(() => {
+  listener.mockClear();
+  storage = createFakeStorage();
 });
 
 test('getPlans lists monthly, yearly and lifetime', async () => {

@@ -11,7 +11,7 @@ import {
 } from '../../support/app';
 import { installFakeClock } from '../../support/clock';
 import { getDigits } from '../../support/player';
-import { advanceTime, flushPromises } from '../../support/time';
+import { advanceTime, EDIT_DEBOUNCE_MS, flushPromises } from '../../support/time';
 
 installFakeClock();
 
@@ -38,7 +38,7 @@ test.each([
 
   await typeText('Routine name', text);
   fireEvent(screen.getByLabelText('Routine name'), 'blur');
-  await advanceTime(500);
+  await advanceTime(EDIT_DEBOUNCE_MS);
 
   expect(screen.getByLabelText('Routine name')).toHaveDisplayValue(expectedName);
   expect(storage.getValue('routines')[0].name).toBe(expectedName);
@@ -63,10 +63,19 @@ test('a name stops at 40 characters with a note', async () => {
   expect(screen.getByText('Names hold up to 40 characters.')).toBeVisible();
 });
 
-test('the selected material and chime pack are stored', async () => {
+test('the selected material is stored', async () => {
   const { storage } = await openEditor({ plan: 'lifetime' });
 
   await pressControl('Sand', 'radio');
+  await pressButtons('Back');
+
+  expect(storage.getValue('routines')[0].materialId).toBe('sand');
+});
+
+test('the selected chime pack is stored beside an earlier edit', async () => {
+  const { storage } = await openEditor({ plan: 'lifetime' });
+  await pressControl('Sand', 'radio');
+
   await pressButtons('Chime pack');
   await pressControl('Glass', 'radio');
   await pressButtons('Done', 'Back');
@@ -92,14 +101,21 @@ test('Duplicate routine opens the copy', async () => {
   expect(screen.getByLabelText('Routine name')).toHaveDisplayValue('Morning copy');
 });
 
-test('Delete routine returns to Routines, where Undo restores it', async () => {
-  await openEditor();
+describe('after Delete routine', () => {
+  beforeEach(async () => {
+    await openEditor();
+    await pressButtons('Delete routine');
+  });
 
-  await pressButtons('Delete routine');
-  expect(queryControl('Start Morning')).toBeNull();
-  await pressButtons('Undo');
+  test('Routines has no card for it', () => {
+    expect(queryControl('Start Morning')).toBeNull();
+  });
 
-  expect(getControl('Start Morning')).toBeVisible();
+  test('Undo restores its card', async () => {
+    await pressButtons('Undo');
+
+    expect(getControl('Start Morning')).toBeVisible();
+  });
 });
 
 describe('a new routine', () => {
@@ -108,8 +124,11 @@ describe('a new routine', () => {
     await pressButtons('New routine');
   });
 
-  test('opens with the name focused and one 5-minute step', () => {
+  test('opens with the name focused', () => {
     expect(screen.getByLabelText('Routine name')).toHaveProp('autoFocus', true);
+  });
+
+  test('has one 5-minute step', () => {
     expect(screen.getByLabelText(/^Step \d+ duration/)).toHaveTextContent('5 min');
   });
 
@@ -127,10 +146,14 @@ describe('a new routine', () => {
     expect(screen.getByLabelText('Routine name')).toBeVisible();
   });
 
-  test('starts from the play button and is kept', async () => {
+  test('starts from the play button', async () => {
     await pressButtons('Start routine');
+
     expect(getDigits()).toHaveTextContent('05:00');
-    await pressButtons('Minimize');
+  });
+
+  test('is kept once it is started', async () => {
+    await pressButtons('Start routine', 'Minimize');
 
     expect(getControl('Start My routine')).toBeVisible();
   });

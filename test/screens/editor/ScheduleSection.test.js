@@ -6,7 +6,7 @@ import { getControl, launchApp, pressButtons, pressControl } from '../../support
 import { buildRoutine, buildSchedule, buildSteps } from '../../support/builders';
 import { installFakeClock } from '../../support/clock';
 import { createServicesAtReminderLimit } from '../../support/reminders';
-import { advanceTime, suspendApp } from '../../support/time';
+import { advanceTime, EDIT_DEBOUNCE_MS, suspendApp } from '../../support/time';
 
 const PERMISSION_NOTE = /^Reminders need notifications/;
 const PROMPT_DURATION_MS = 1000;
@@ -96,17 +96,27 @@ test('permission revoked in system settings shows the note on return', async () 
   expect(screen.getByText(PERMISSION_NOTE)).toBeVisible();
 });
 
-test('the note opens system settings and disappears once permission is granted', async () => {
-  const { services } = await launchApp(createFakeServices({ notifier: { permission: 'denied' } }));
-  await pressButtons('Edit Morning');
-  await pressSwitch();
+describe('the note after a denied permission', () => {
+  let services;
 
-  await pressButtons('Open settings');
-  services.notifier.setPermission('granted');
-  await suspendApp(services, 1000);
+  beforeEach(async () => {
+    services = createFakeServices({ notifier: { permission: 'denied' } });
+    await launchApp(services);
+    await pressButtons('Edit Morning');
+    await pressSwitch();
+    await pressButtons('Open settings');
+  });
 
-  expect(services.links.openedPages).toEqual(['settings']);
-  expect(screen.queryByText(PERMISSION_NOTE)).toBeNull();
+  test('opens the system settings', () => {
+    expect(services.links.openedPages).toEqual(['settings']);
+  });
+
+  test('disappears once permission is granted there', async () => {
+    services.notifier.setPermission('granted');
+    await suspendApp(services, 1000);
+
+    expect(screen.queryByText(PERMISSION_NOTE)).toBeNull();
+  });
 });
 
 test('past the reminder limit the switch reverts with a note', async () => {
@@ -141,7 +151,7 @@ describe('while the permission prompt is open', () => {
     const { storage } = await openPermissionPrompt('New routine');
 
     await pressButtons('Back');
-    await advanceTime(PROMPT_DURATION_MS + 500);
+    await advanceTime(PROMPT_DURATION_MS + EDIT_DEBOUNCE_MS);
 
     expect(storage.getValue('schedules')).toEqual([]);
   });

@@ -10,7 +10,7 @@ import {
   typeText,
 } from '../../support/app';
 import { installFakeClock } from '../../support/clock';
-import { advanceTime } from '../../support/time';
+import { advanceTime, EDIT_DEBOUNCE_MS } from '../../support/time';
 
 installFakeClock();
 
@@ -117,7 +117,7 @@ describe('the duration sheet of a 5-minute step', () => {
     await pressButtons('Step 2 duration');
 
     await typeText('Minutes', text);
-    await advanceTime(500);
+    await advanceTime(EDIT_DEBOUNCE_MS);
 
     const storedStep = storage.getValue('steps').find((step) => step.name === 'Wash');
     expect(storedStep.durationSec).toBe(durationSec);

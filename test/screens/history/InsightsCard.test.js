@@ -29,9 +29,14 @@ async function openHistory({ plan = 'lifetime', sessions = extendedSessions } = 
   await openTab('History');
 }
 
-test('a free user sees only a row that leads to Paywall', async () => {
+test('a free user sees no insight', async () => {
   await openHistory({ plan: 'none' });
+
   expect(screen.queryByText(/Sessions per week|usually/)).not.toBeOnTheScreen();
+});
+
+test('a free user’s Insights row opens Paywall', async () => {
+  await openHistory({ plan: 'none' });
 
   await pressButtons('Insights');
 
@@ -81,5 +86,5 @@ test.each([
   await pressButtons(...buttonNames);
   await openTab('Routines');
 
-  expect(getControl(`Start Morning, 1 step, ${minutes} minutes`)).toBeOnTheScreen();
+  expect(getControl(`Start Morning, 1 step · ${minutes} min`)).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp, pressButtons, runAccessibilityAction } from '../../support/app';
 import { installFakeClock } from '../../support/clock';
-import { advanceTime } from '../../support/time';
+import { advanceTime, EDIT_DEBOUNCE_MS } from '../../support/time';
 
 installFakeClock();
 
@@ -13,7 +13,7 @@ async function moveResetSprint(actionName) {
   return app;
 }
 
-function listRoutineNames() {
+function listCardNames() {
   const editButtons = screen.getAllByLabelText(/^Edit /);
   return editButtons.map(({ props }) => props.accessibilityLabel.replace('Edit ', ''));
 }
@@ -23,17 +23,17 @@ test('Move up changes the order of the cards', async () => {
 
   await pressButtons('Done');
 
-  expect(listRoutineNames()).toEqual(['Morning', 'Reset Sprint', 'Get Out the Door', 'Wind-down']);
+  expect(listCardNames()).toEqual(['Morning', 'Reset Sprint', 'Get Out the Door', 'Wind-down']);
 });
 
 test('the order after Move down survives a relaunch', async () => {
   const { services, killApp } = await moveResetSprint('moveDown');
-  await advanceTime(500);
+  await advanceTime(EDIT_DEBOUNCE_MS);
 
   killApp();
   await launchApp(services);
 
-  expect(listRoutineNames()).toEqual(['Morning', 'Get Out the Door', 'Wind-down', 'Reset Sprint']);
+  expect(listCardNames()).toEqual(['Morning', 'Get Out the Door', 'Wind-down', 'Reset Sprint']);
 });
 
 test('a move announces the new position', async () => {

@@ -5,7 +5,7 @@ import { createFakeServices } from '../../fakes/services';
 import { getControl, launchApp, openTab, pressButtons, pressControl } from '../../support/app';
 import { installFakeClock } from '../../support/clock';
 import { buildSessionsAt, buildStoredMonths } from '../../support/storedData';
-import { advanceTime, suspendApp } from '../../support/time';
+import { advanceTime, EDIT_DEBOUNCE_MS, suspendApp } from '../../support/time';
 
 jest.mock('../../../src/utils/logError');
 
@@ -18,7 +18,7 @@ async function openSettings(options) {
 }
 
 async function readSavedSettings({ storage }) {
-  await advanceTime(500);
+  await advanceTime(EDIT_DEBOUNCE_MS);
   return storage.getValue('settings');
 }
 
@@ -75,21 +75,21 @@ describe('default material', () => {
 });
 
 describe('the Notifications row', () => {
-  test('requests an undetermined permission', async () => {
-    await openSettings();
+  test.each([
+    ['undetermined', 'Turn on', 'Allowed', []],
+    ['denied', 'Off', 'Off', ['settings']],
+    ['granted', 'Allowed', 'Allowed', ['settings']],
+  ])(
+    'with permission %s, a tap on "%s" shows "%s" and opens %j',
+    async (permission, initialText, expectedText, expectedPages) => {
+      const { links } = await openSettings({ notifier: { permission } });
 
-    await pressButtons('Notifications, Turn on');
+      await pressButtons(`Notifications, ${initialText}`);
 
-    expect(getControl('Notifications, Allowed')).toBeOnTheScreen();
-  });
-
-  test.each(['granted', 'denied'])('opens the system settings when %s', async (permission) => {
-    const { links } = await openSettings({ notifier: { permission } });
-
-    await pressButtons('Notifications');
-
-    expect(links.openedPages).toEqual(['settings']);
-  });
+      expect(getControl(`Notifications, ${expectedText}`)).toBeVisible();
+      expect(links.openedPages).toEqual(expectedPages);
+    },
+  );
 
   test.each([
     ['denied', 'granted', 'Allowed'],

@@ -6,7 +6,7 @@ import {
   buildPlayPurchase,
   createFakePlayModule,
   createNativeError,
-  flushPromises,
+  drainMicrotasks,
   FREE_ENTITLEMENT,
 } from '../../fakes/storeBillingModule';
 
@@ -99,7 +99,7 @@ describe('purchase', () => {
   test('keeps waiting when a purchase of the other product completes', async () => {
     nativeModule.account.flowUpdate = { purchases: [buildPlayPurchase('inapp')] };
     const resultPromise = billingService.purchase('yearly');
-    await flushPromises();
+    await drainMicrotasks();
 
     nativeModule.emitUpdate({ responseCode: 0, purchases: [buildPlayPurchase('subs')] });
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { MS_PER_MINUTE } from '../../src/domain/time';
-import { createFakeServices } from '../fakes/services';
-import { getControl, launchApp, pressButtons } from '../support/app';
-import { installFakeClock } from '../support/clock';
-import { getDigits, getLiquidProps } from '../support/player';
-import { advanceTime, shiftClock, suspendApp } from '../support/time';
+import { MS_PER_MINUTE } from '../../../src/domain/time';
+import { createFakeServices } from '../../fakes/services';
+import { getControl, launchApp, pressButtons } from '../../support/app';
+import { installFakeClock } from '../../support/clock';
+import { getDigits, getLiquidProps } from '../../support/player';
+import { advanceTime, shiftClock, suspendApp } from '../../support/time';
 
 installFakeClock();
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '../fakes/services';
+import { createFakeServices } from '../../fakes/services';
 import {
   getControl,
   launchApp,
@@ -8,9 +8,9 @@ import {
   pressButtons,
   pressControl,
   queryControl,
-} from '../support/app';
-import { installFakeClock } from '../support/clock';
-import { advanceTime } from '../support/time';
+} from '../../support/app';
+import { installFakeClock } from '../../support/clock';
+import { advanceTime } from '../../support/time';
 
 installFakeClock();
 
@@ -44,7 +44,7 @@ test('Close works while the plans load', async () => {
   expect(getControl('Settings', 'heading')).toBeOnTheScreen();
 });
 
-test('an unavailable store can be retried', async () => {
+test('"Try again" loads the plans once billing is available', async () => {
   const { billing } = await openPaywall({ billingMode: 'unavailable' });
   expect(screen.getByText('Store unavailable, try later')).toBeOnTheScreen();
 

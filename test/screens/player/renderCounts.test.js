@@ -1,10 +1,10 @@
 import { Profiler } from 'react';
 
-import * as themeHook from '../../src/hooks/useTheme';
-import { createFakeServices } from '../fakes/services';
-import { launchApp, pressButtons } from '../support/app';
-import { installFakeClock } from '../support/clock';
-import { advanceTime } from '../support/time';
+import * as themeHook from '../../../src/hooks/useTheme';
+import { createFakeServices } from '../../fakes/services';
+import { launchApp, pressButtons } from '../../support/app';
+import { installFakeClock } from '../../support/clock';
+import { advanceTime } from '../../support/time';
 
 installFakeClock();
 

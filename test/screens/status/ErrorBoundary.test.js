@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getControl, launchApp, pressButtons } from '../support/app';
-import { installFakeClock } from '../support/clock';
+import { getControl, launchApp, pressButtons } from '../../support/app';
+import { installFakeClock } from '../../support/clock';
 
-jest.mock('../../src/screens/player/PlayerControls', () => () => {
+jest.mock('../../../src/screens/player/PlayerControls', () => () => {
   throw new Error('Simulated render error');
 });
 

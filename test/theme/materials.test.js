@@ -1,5 +1,5 @@
-import { MATERIAL_IDS } from '../../../src/domain/catalog';
-import { DARK_MATERIALS, LIGHT_MATERIALS } from '../../../src/theme/materials';
+import { MATERIAL_IDS } from '../../src/domain/catalog';
+import { DARK_MATERIALS, LIGHT_MATERIALS } from '../../src/theme/materials';
 
 /** Returns the WCAG relative luminance of `#RRGGBB`. */
 function getLuminance(color) {

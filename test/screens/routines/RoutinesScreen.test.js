@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { SCENARIOS } from '../../dev/scenarios';
-import { MS_PER_MINUTE } from '../../src/domain/time';
-import { createFakeServices } from '../fakes/services';
-import { getControl, launchApp, pressButtons } from '../support/app';
-import { installFakeClock } from '../support/clock';
-import { advanceTime } from '../support/time';
+import { SCENARIOS } from '../../../dev/scenarios';
+import { MS_PER_MINUTE } from '../../../src/domain/time';
+import { createFakeServices } from '../../fakes/services';
+import { getControl, launchApp, pressButtons } from '../../support/app';
+import { installFakeClock } from '../../support/clock';
+import { advanceTime } from '../../support/time';
 
 installFakeClock();
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { SCENARIOS } from '../../dev/scenarios';
-import { createFakeServices } from '../fakes/services';
+import { SCENARIOS } from '../../../dev/scenarios';
+import { createFakeServices } from '../../fakes/services';
 import {
   getControl,
   launchApp,
@@ -9,9 +9,9 @@ import {
   pressButtons,
   pressControl,
   typeText,
-} from '../support/app';
-import { installFakeClock } from '../support/clock';
-import { getLiquidProps } from '../support/player';
+} from '../../support/app';
+import { installFakeClock } from '../../support/clock';
+import { getLiquidProps } from '../../support/player';
 
 installFakeClock();
 
