@@ -10,15 +10,18 @@ import {
   shouldShowFinishCard,
 } from '../domain/sessionQueries';
 import { STORAGE_KEYS } from '../domain/storageKeys';
+import { createSessionToasts } from './sessionToasts';
 
-const RESTORE_STEP_WINDOW_MS = 15000;
+/** A tap this soon after a step timeout was meant for the step that expired. */
+const REACTION_TIME_MS = 300;
 /** A timeout that is applied later than this gets no feedback. */
 const MAX_FEEDBACK_DELAY_MS = 3000;
 
 export function createSessionStore(stores, { clock, ids }) {
   return createStore((set, get) => {
-    const { showToast, showUndoToast, dismissToast } = stores.toast.getState();
+    const toasts = createSessionToasts(stores.toast);
     const { saveSession, removeSession } = stores.history.getState();
+    let lastTimeoutMs = -Infinity;
 
     function archiveSession(endedSession) {
       // A discarded session can still have a History row after an interrupted undo.
@@ -45,7 +48,7 @@ export function createSessionStore(stores, { clock, ids }) {
     }
 
     function offerUndo(message, snapshot, snapshotMs) {
-      showUndoToast(message, () => {
+      toasts.offerUndo(message, () => {
         const nowMs = clock.getNowMs();
         commitRestoredSession(transitions.restoreSession(snapshot, snapshotMs, nowMs), nowMs);
       });
@@ -61,19 +64,15 @@ export function createSessionStore(stores, { clock, ids }) {
 
     function commitStepTimeout(session, nowMs) {
       const { step, timeoutMs } = getLastTimeout(session);
+      lastTimeoutMs = timeoutMs;
       const { isForeground } = stores.device.getState();
       if (!isForeground) set({ hadBackgroundTimeout: true });
 
       if (isForeground && nowMs - timeoutMs <= MAX_FEEDBACK_DELAY_MS) {
         commitSession(session, 'stepEnd', nowMs);
-        showToast({
-          message: `Still on ${step.nameSnapshot}?`,
-          actionLabel: 'Go back',
-          onAction: restorePreviousStep,
-          durationMs: RESTORE_STEP_WINDOW_MS,
-        });
+        toasts.offerPreviousStep(step, restorePreviousStep);
       } else {
-        dismissToast();
+        toasts.withdrawOffer();
         commitSession(session, 'advance', nowMs);
       }
     }
@@ -112,6 +111,7 @@ export function createSessionStore(stores, { clock, ids }) {
 
     function endStep(transition, messagePrefix, visibleStepIndex) {
       runAction((session, nowMs) => {
+        if (Math.abs(nowMs - lastTimeoutMs) < REACTION_TIME_MS) return;
         commitSession(transition(session, nowMs), 'stepEnd', nowMs);
         offerUndo(`${messagePrefix} ${getCurrentStep(session).nameSnapshot}`, session, nowMs);
       }, visibleStepIndex);
@@ -143,7 +143,7 @@ export function createSessionStore(stores, { clock, ids }) {
         const previousSession = advanceSession(nowMs);
         if (previousSession?.routineId === routineId) return;
 
-        dismissToast();
+        toasts.withdrawOffer();
         if (previousSession) endReplacedSession(previousSession, nowMs);
         const { routine, steps } = getRoutineBundle(stores.routines.getState(), routineId);
         const session = transitions.startSession({ id: ids.createId(), routine, steps }, nowMs);
@@ -160,13 +160,13 @@ export function createSessionStore(stores, { clock, ids }) {
         runAction((session, nowMs) => {
           const endedSession = transitions.endSession(session, nowMs);
           commitSession(endedSession, 'end', nowMs);
-          if (shouldDiscardSession(endedSession)) dismissToast();
-          else offerUndo(`Ended ${session.routineNameSnapshot}`, session, nowMs);
+          if (shouldDiscardSession(endedSession)) return;
+          offerUndo(`Ended ${session.routineNameSnapshot}`, session, nowMs);
         }),
 
       dismissFinishCard() {
         if (!get().finishedSession) return;
-        dismissToast();
+        toasts.withdrawOffer();
         set({ finishedSession: null });
       },
     };

@@ -5,9 +5,10 @@ const ACTION_DURATION_MS = 10000;
 const SCREEN_READER_DURATION_MS = 30000;
 
 /** Dismisses each toast after its duration. */
-export function startToastSubscriber(stores) {
+export function startToastSubscriber(stores, { clock }) {
   const { dismissToast } = stores.toast.getState();
   let timeoutId = null;
+  let expiryMs = null;
 
   function getDurationMs(toast) {
     if (!toast.onAction) return MESSAGE_DURATION_MS;
@@ -15,15 +16,18 @@ export function startToastSubscriber(stores) {
     return toast.durationMs ?? ACTION_DURATION_MS;
   }
 
+  function armTimeout() {
+    clearTimeout(timeoutId);
+    if (expiryMs !== null) timeoutId = setTimeout(dismissToast, expiryMs - clock.getNowMs());
+  }
+
   return combineCleanups([
     stores.toast.subscribe(({ toast }) => {
-      clearTimeout(timeoutId);
-      if (toast) timeoutId = setTimeout(dismissToast, getDurationMs(toast));
+      expiryMs = toast ? clock.getNowMs() + getDurationMs(toast) : null;
+      armTimeout();
     }),
     // Timers stop during suspension, so an undo would otherwise still be on offer hours later.
-    stores.device.subscribe(({ isForeground }) => {
-      if (!isForeground) dismissToast();
-    }),
+    stores.device.subscribe(armTimeout),
     () => clearTimeout(timeoutId),
   ]);
 }
