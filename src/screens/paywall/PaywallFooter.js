@@ -20,6 +20,7 @@ export default function PaywallFooter({ plan, activeOperation, onPurchase, onDon
           <Button
             label={BUSY_LABELS[activeOperation] ?? formatPurchaseLabel(plan)}
             isBusy={activeOperation !== null}
+            ignoresDoubleTap
             onPress={onPurchase}
           />
           <FixedText variant="secondary" color="textSecondary" align="center" style={styles.terms}>

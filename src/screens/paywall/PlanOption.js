@@ -11,7 +11,7 @@ export default function PlanOption({ plan, ...optionProps }) {
   const detail = formatPlanDetail(plan);
 
   return (
-    <RadioOption label={`${name}, ${price}, ${detail}`} {...optionProps}>
+    <RadioOption label={`${name}, ${price}, ${detail}`} ignoresDoubleTap {...optionProps}>
       <View style={styles.content}>
         <View style={styles.titleRow}>
           <AppText variant="button">{name}</AppText>

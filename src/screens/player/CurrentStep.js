@@ -47,6 +47,7 @@ export default function CurrentStep({ session }) {
         </View>
       ) : (
         <Touchable
+          ignoresDoubleTap
           onPress={() => completeStep(session.currentStepIndex)}
           style={[styles.pill, controlStyle]}
         >

@@ -12,6 +12,7 @@ function Control({ label, caption = label, circleStyle, textStyle, onPress, chil
   return (
     <View style={styles.control}>
       <Touchable
+        ignoresDoubleTap
         aria-label={label}
         hitSlop={CAPTION_HIT_SLOP}
         onPress={onPress}

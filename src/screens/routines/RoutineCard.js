@@ -33,6 +33,7 @@ import { useTickingTime } from '../../hooks/useTickingTime';
 import { useWindowClass } from '../../hooks/useWindowClass';
 
 const STATUS_DISPLAYS = {
+  ready: { icon: PlayIcon, isFilled: true, iconSize: 17 },
   running: { icon: ChevronUpIcon, detail: 'Running now' },
   paused: { icon: ChevronUpIcon, detail: 'Paused' },
   empty: { icon: PlusIcon, detail: 'Add a step to start.' },
@@ -72,8 +73,8 @@ export default function RoutineCard({ routineId }) {
   const scheduleText = useDeviceStore((device) => hasReminder && formatSchedule(schedule, device));
   const endTimeText = useEndTimeText(durationMs);
 
-  const statusDisplay = STATUS_DISPLAYS[sessionState ?? (durationMs === 0 ? 'empty' : 'ready')];
-  const detail = statusDisplay?.detail ?? endTimeText;
+  const status = sessionState ?? (durationMs === 0 ? 'empty' : 'ready');
+  const { detail = endTimeText, ...iconProps } = STATUS_DISPLAYS[status];
 
   function openEditor() {
     navigation.navigate('Editor', { routineId });
@@ -84,6 +85,7 @@ export default function RoutineCard({ routineId }) {
       <Card
         aria-label={[`Start ${name}`, scheduleText, summary, detail].filter(Boolean).join(', ')}
         onPress={() => launchRoutine(routineId)}
+        ignoresDoubleTap
         onLongPress={openEditor}
       >
         <CardHeader title={name} style={styles.header}>
@@ -92,12 +94,7 @@ export default function RoutineCard({ routineId }) {
         <InsetPanel style={isNarrow && styles.narrowPanel}>
           <MaterialTile materialId={materialId} size={isNarrow ? 40 : 52} />
           <TextPair title={summary} detail={detail} />
-          <IconCircle
-            icon={statusDisplay?.icon ?? PlayIcon}
-            isFilled={!statusDisplay}
-            variant="accent"
-            iconSize={statusDisplay ? 22 : 17}
-          />
+          <IconCircle variant="accent" {...iconProps} />
         </InsetPanel>
       </Card>
       <IconButton

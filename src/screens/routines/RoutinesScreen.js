@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -30,6 +30,8 @@ export default function RoutinesScreen({ navigation }) {
   const isPro = useIsPro();
   const runGatedAction = useProGate();
   const [isReordering, setIsReordering] = useState(false);
+
+  useEffect(() => navigation.addListener('blur', () => setIsReordering(false)), [navigation]);
 
   function handleNewRoutinePress() {
     runGatedAction(canCreateRoutine(isPro, routineIds.length), () =>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import {
   ActionRow,
@@ -25,6 +25,8 @@ export default function DataSection() {
   const isRestoring = useEntitlementStore((state) => state.activeOperation === 'restore');
   const isImporting = useBackupStore((state) => state.activeOperation === 'import');
   const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
+
+  useEffect(() => navigation.addListener('blur', () => setIsConfirmationOpen(false)), [navigation]);
 
   function closeConfirmation() {
     setIsConfirmationOpen(false);
@@ -59,7 +61,12 @@ export default function DataSection() {
           footer={
             <>
               <Button variant="secondary" label="Keep my data" onPress={closeConfirmation} />
-              <Button variant="danger" label="Delete everything" onPress={handleDeleteConfirm} />
+              <Button
+                variant="danger"
+                ignoresDoubleTap
+                label="Delete everything"
+                onPress={handleDeleteConfirm}
+              />
             </>
           }
         >
