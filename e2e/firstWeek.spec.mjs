@@ -15,8 +15,9 @@ async function createRoutineWithReminder(page) {
   await pressButtons(page, 'New routine');
   await page.keyboard.type('Work start');
   await getControl(page, 'Step 1 name', 'textbox').click();
-  for (const stepName of STEP_NAMES) {
-    if (stepName !== STEP_NAMES[0]) await pressButtons(page, 'Add step');
+  for (const [index, stepName] of STEP_NAMES.entries()) {
+    if (index > 0) await pressButtons(page, 'Add step');
+    await expect(getControl(page, `Step ${index + 1} name`, 'textbox')).toBeFocused();
     await page.keyboard.type(stepName);
   }
   await getControl(page, 'Remind me', 'switch').click();

@@ -46,15 +46,21 @@ export function clampDuration(requestedSec) {
   return { durationSec, issue: null };
 }
 
-/**
- * Returns the clamped duration of the two typed fields. A blank field keeps its part of
- * `lastDurationSec`. Other unreadable text keeps all of it, with the issue 'notNumeric'.
- */
-export function parseDurationFields({ minutesText, secondsText }, lastDurationSec) {
+/** Returns what blank fields stand for: the last value, or 0 once the other field is changed. */
+export function getBlankFieldValues(fields, lastDurationSec) {
   const lastFields = getDurationFields(lastDurationSec);
+  const hasTypedValue = Object.entries(fields).some(
+    ([name, text]) => text.trim() !== '' && text !== lastFields[name],
+  );
+  return hasTypedValue ? getDurationFields(0) : lastFields;
+}
+
+/** Returns the clamped duration. Unreadable text keeps the last one, with the issue 'notNumeric'. */
+export function parseDurationFields(fields, lastDurationSec) {
+  const blankValues = getBlankFieldValues(fields, lastDurationSec);
   const requestedSec =
-    parseField(minutesText.trim() || lastFields.minutesText, 'm') +
-    parseField(secondsText.trim() || lastFields.secondsText, 's');
+    parseField(fields.minutesText.trim() || blankValues.minutesText, 'm') +
+    parseField(fields.secondsText.trim() || blankValues.secondsText, 's');
   if (Number.isNaN(requestedSec)) return { durationSec: lastDurationSec, issue: 'notNumeric' };
   return clampDuration(requestedSec);
 }

@@ -64,8 +64,6 @@ export function createRoutineStore(stores, { clock, ids, notifier }) {
       ...EMPTY_COLLECTIONS,
       /** A new routine that has not been edited. It is neither stored nor kept when Editor closes. */
       draftRoutineId: null,
-      /** The step that "Add step" created last. Its row mounts with the name focused. */
-      newStepId: null,
       /** Increments when Editor closes, which makes autosave write at once. */
       editorCloseCount: 0,
 
@@ -100,7 +98,6 @@ export function createRoutineStore(stores, { clock, ids, notifier }) {
         set((state) => ({
           ...selectSavedCollections(state),
           draftRoutineId: null,
-          newStepId: null,
           editorCloseCount: state.editorCloseCount + 1,
         })),
 
@@ -131,7 +128,6 @@ export function createRoutineStore(stores, { clock, ids, notifier }) {
       addStep(routineId) {
         const sortIndex = listRoutineSteps(get().steps, routineId).length;
         const step = { id: ids.createId(), routineId, ...NEW_STEP_FIELDS, sortIndex };
-        set({ newStepId: step.id });
         return insertStep(step);
       },
 
@@ -142,7 +138,6 @@ export function createRoutineStore(stores, { clock, ids, notifier }) {
         transformSteps(routineId, (steps) => moveRecord(steps, stepId, toIndex)),
 
       deleteStep(step) {
-        set({ newStepId: null });
         transformSteps(step.routineId, (steps) => removeRecord(steps, step.id));
         showUndoToast(`${step.name} deleted`, () => insertStep(step));
       },

@@ -5,6 +5,7 @@ import { AppText, BottomSheet, IconButton, MinusIcon, PlusIcon } from '../../com
 import {
   clampDuration,
   decrementDuration,
+  getBlankFieldValues,
   getDurationFields,
   incrementDuration,
   parseDurationFields,
@@ -31,7 +32,7 @@ export default function DurationSheet({ step, onClose }) {
   const [lastDurationSec, setLastDurationSec] = useState(step.durationSec);
   const [fields, setFields] = useState(getDurationFields(step.durationSec));
   const [{ durationSec, issue }, setResult] = useState(clampDuration(step.durationSec));
-  const placeholders = getDurationFields(lastDurationSec);
+  const placeholders = getBlankFieldValues(fields, lastDurationSec);
   useAnnouncement(ISSUE_NOTES[issue] ?? formatSpokenDuration(durationSec));
 
   function applyResult(result) {

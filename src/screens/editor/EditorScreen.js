@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +9,7 @@ import RoutineForm from './RoutineForm';
 
 export default function EditorScreen({ navigation, route }) {
   const { routineId, isNew } = route.params;
+  const isFocused = useIsFocused();
   const stores = useStores();
   const { closeEditor, keepDraftRoutine } = stores.routines.getState();
   const hasRoutine = useRoutineStore((state) => Boolean(findRoutine(state.routines, routineId)));
@@ -16,6 +18,11 @@ export default function EditorScreen({ navigation, route }) {
   );
 
   useEffect(() => closeEditor, [closeEditor]);
+
+  // The routine can be deleted here, or removed by an import that is still running.
+  useEffect(() => {
+    if (isFocused && !hasRoutine) navigation.goBack();
+  }, [hasRoutine, isFocused, navigation]);
 
   function handleStart() {
     keepDraftRoutine();
@@ -31,6 +38,7 @@ export default function EditorScreen({ navigation, route }) {
       right={
         <IconButton
           label="Start routine"
+          ignoresDoubleTap
           icon={PlayIcon}
           isFilled
           variant="accent"

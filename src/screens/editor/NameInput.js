@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Keyboard, Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '../../components/ui';
 import { MAX_NAME_LENGTH, normalizeName, truncateName } from '../../domain/names';
@@ -20,6 +20,7 @@ export default function NameInput({
   autoFocus = false,
   isFilled = false,
   onChangeName,
+  ref,
 }) {
   const styles = useStyles(createStyles);
   const { colors, colorScheme, maxFontScale } = useTheme();
@@ -27,6 +28,8 @@ export default function NameInput({
   // null while the field is not being edited.
   const [edit, setEdit] = useState(autoFocus ? initialEdit : null);
   const textStyle = [styles.text, isFilled && styles.filledText];
+  const inputRef = useRef(null);
+  useImperativeHandle(ref, () => inputRef.current);
   useAnnouncement(edit?.isTruncated && LIMIT_NOTE);
 
   function handleChangeText(typedText) {
@@ -46,6 +49,7 @@ export default function NameInput({
           {edit?.text || name}
         </AppText>
         <TextInput
+          ref={inputRef}
           aria-label={label}
           value={edit?.text ?? name}
           placeholder={name}
@@ -65,6 +69,16 @@ export default function NameInput({
           onBlur={() => setEdit(null)}
           style={[StyleSheet.absoluteFill, textStyle, styles.input]}
         />
+        {/* Android's text field cancels gestures that start on it, such as swipe to delete. */}
+        {Platform.OS === 'android' && !edit && (
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => inputRef.current.focus()}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
       {edit?.isTruncated && (
         <AppText variant="caption" color="textSecondary" style={styles.note}>

@@ -47,14 +47,11 @@ export default function RoutineForm({ routineId, isNew }) {
     );
   }
 
-  function handleDelete() {
-    navigation.goBack();
-    deleteRoutine(routineId);
-  }
-
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
+      // In the default mode, Android repeats a stale scroll correction when a sheet opens.
+      mode="layout"
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}
@@ -83,7 +80,12 @@ export default function RoutineForm({ routineId, isNew }) {
       <ScheduleSection routineId={routineId} />
       <RowGroup>
         <ActionRow label="Duplicate routine" icon={CopyIcon} onPress={handleDuplicate} />
-        <ActionRow label="Delete routine" icon={TrashIcon} color="danger" onPress={handleDelete} />
+        <ActionRow
+          label="Delete routine"
+          icon={TrashIcon}
+          color="danger"
+          onPress={() => deleteRoutine(routineId)}
+        />
       </RowGroup>
     </KeyboardAwareScrollView>
   );

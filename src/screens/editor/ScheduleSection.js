@@ -36,12 +36,12 @@ export default function ScheduleSection({ routineId }) {
     getTotalDurationSec(listRoutineSteps(state.steps, routineId)),
   );
   const [isRequestingPermission, setIsRequestingPermission] = useState(false);
-  const [wasPermissionRefused, setWasPermissionRefused] = useState(false);
+  const [wasPermissionDenied, setWasPermissionDenied] = useState(false);
   const [wasLimitReached, setWasLimitReached] = useState(false);
   const [isTimePickerOpen, setIsTimePickerOpen] = useState(false);
 
   const isOn = isReminderOn(schedule, permission);
-  const needsPermission = wasPermissionRefused
+  const needsPermission = wasPermissionDenied
     ? permission !== 'granted'
     : schedule.enabled && !isOn;
   const timeText = formatTimeLocal(schedule.timeLocal, uses24HourClock);
@@ -56,7 +56,7 @@ export default function ScheduleSection({ routineId }) {
     setIsRequestingPermission(true);
     const isGranted = (await requestPermission()) === 'granted';
     setIsRequestingPermission(false);
-    setWasPermissionRefused(!isGranted);
+    setWasPermissionDenied(!isGranted);
     if (!isGranted) return;
 
     const { weekdays } = schedule.weekdays.length > 0 ? schedule : DEFAULT_SCHEDULE_FIELDS;

@@ -15,7 +15,7 @@ const DELETE_ACTION_WIDTH = 140;
 const DELETE_THRESHOLD = 90;
 
 /** Subscribes to its own step, so typing in one row renders no other. */
-function StepRow({ stepId, index, stepCount, isNew, onEditDuration }) {
+function StepRow({ stepId, index, stepCount, nameInputRef, onEditDuration }) {
   const styles = useStyles(createStyles);
   const { colors, spacing } = useTheme();
   const { deleteStep, moveStep, updateStep } = useStores().routines.getState();
@@ -67,7 +67,7 @@ function StepRow({ stepId, index, stepCount, isNew, onEditDuration }) {
             label={`${stepLabel} name`}
             name={step.name}
             defaultName={NEW_STEP_FIELDS.name}
-            autoFocus={isNew}
+            ref={nameInputRef}
             onChangeName={(name) => updateStep(step, { name })}
           />
           <ValueButton

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -17,7 +17,8 @@ export default function StepsSection({ routineId, scrollViewRef }) {
   const totalSec = useRoutineStore((state) =>
     getTotalDurationSec(listRoutineSteps(state.steps, routineId)),
   );
-  const newStepId = useRoutineStore((state) => state.newStepId);
+  const lastNameInputRef = useRef(null);
+  const isFocusPendingRef = useRef(false);
   const [durationStep, setDurationStep] = useState(null);
   const stepCount = stepIds.length;
 
@@ -32,20 +33,28 @@ export default function StepsSection({ routineId, scrollViewRef }) {
         stepId={stepId}
         index={index}
         stepCount={stepCount}
-        isNew={stepId === newStepId}
+        nameInputRef={index === stepCount - 1 ? lastNameInputRef : null}
         onEditDuration={handleEditDuration}
       />
     );
   }
 
   function handleAddStep() {
+    const wasAdded = addStep(routineId);
+    isFocusPendingRef.current = wasAdded;
     // At the step limit the keyboard would cover the toast that says so.
-    if (!addStep(routineId)) Keyboard.dismiss();
+    if (!wasAdded) Keyboard.dismiss();
+  }
+
+  // A new row has its position only once the card has grown. An earlier focus would scroll wrongly.
+  function handleCardLayout() {
+    if (isFocusPendingRef.current) lastNameInputRef.current?.focus();
+    isFocusPendingRef.current = false;
   }
 
   return (
     <Section title="Steps" detail={stepCount > 0 && formatDuration(totalSec)}>
-      <Card style={styles.card}>
+      <Card onLayout={handleCardLayout} style={styles.card}>
         {stepCount === 0 ? (
           <AppText color="textSecondary" style={styles.placeholder}>
             Add a step to start.
@@ -65,6 +74,11 @@ export default function StepsSection({ routineId, scrollViewRef }) {
           style={styles.addButton}
         />
       </Card>
+      {stepCount > 1 && (
+        <AppText aria-hidden variant="secondary" color="textSecondary" style={styles.hint}>
+          Swipe a step left to delete it.
+        </AppText>
+      )}
       {durationStep && <DurationSheet step={durationStep} onClose={() => setDurationStep(null)} />}
     </Section>
   );
@@ -73,5 +87,6 @@ export default function StepsSection({ routineId, scrollViewRef }) {
 const styles = StyleSheet.create({
   card: { gap: 0, overflow: 'hidden', padding: 0 },
   placeholder: { paddingHorizontal: 14, paddingTop: 16, paddingBottom: 4 },
+  hint: { paddingHorizontal: 2 },
   addButton: { gap: 18, paddingHorizontal: 12 },
 });

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { createNumberedRoutines, createStoredValues } from '../../../dev/scenarios/sampleData';
 import { createFakeServices } from '../../fakes/services';
@@ -34,12 +35,13 @@ function listStepNames() {
   return listNameInputProps().map((props) => props.value);
 }
 
-test('Add step appends a step with its name focused', async () => {
+test('Add step focuses the new name once its row is laid out', async () => {
   await openNumberedRoutine(2);
 
   await pressButtons('Add step');
+  fireEvent(getControl('Add step'), 'layout');
 
-  expect(listNameInputProps().map((props) => props.autoFocus)).toEqual([false, false, true]);
+  expect(TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label']).toBe('Step 3 name');
 });
 
 test.each([
