@@ -38,7 +38,11 @@ describe('chime volume', () => {
   test('dragging saves the volume and plays nothing', async () => {
     const services = await openSettings();
 
-    fireEvent(screen.getByLabelText('Chime volume'), 'valueChange', 35);
+    fireEvent(
+      screen.getByTestId('volume-slider', { includeHiddenElements: true }),
+      'valueChange',
+      35,
+    );
 
     expect(await readSavedSettings(services)).toMatchObject({ chimeVolume: 0.35 });
     expect(services.audio.playChime).not.toHaveBeenCalled();
@@ -47,9 +51,23 @@ describe('chime volume', () => {
   test('releasing plays one sample at that volume', async () => {
     const { audio } = await openSettings();
 
-    fireEvent(screen.getByLabelText('Chime volume'), 'slidingComplete', 35);
+    fireEvent(
+      screen.getByTestId('volume-slider', { includeHiddenElements: true }),
+      'slidingComplete',
+      35,
+    );
 
     expect(audio.playChime.mock.calls).toEqual([[expect.objectContaining({ volume: 0.35 })]]);
+  });
+
+  test('a screen reader can lower it', async () => {
+    const services = await openSettings();
+
+    fireEvent(screen.getByLabelText('Chime volume'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+
+    expect(await readSavedSettings(services)).toMatchObject({ chimeVolume: 0.6 });
   });
 });
 
