@@ -33,6 +33,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'no-empty': 'error',

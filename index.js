@@ -11,6 +11,6 @@ function Root() {
   return <App services={services} />;
 }
 
-services.splash.keepVisible();
+services.splash.preventAutoHide();
 registerWidgets(services);
 registerRootComponent(Root);

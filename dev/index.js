@@ -17,6 +17,6 @@ function DevRoot() {
   return <App services={services} />;
 }
 
-services.splash.keepVisible();
+services.splash.preventAutoHide();
 registerWidgets(services);
 registerRootComponent(DevRoot);

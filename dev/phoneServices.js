@@ -17,7 +17,9 @@ function registerScenarioMenu() {
       DevSettings.reload();
     });
   }
-  const selectedName = selectionFile.exists && selectionFile.textSync();
+  // Expo Go on iOS hides this menu, so the environment can choose too.
+  const selectedName =
+    process.env.EXPO_PUBLIC_SCENARIO ?? (selectionFile.exists && selectionFile.textSync());
   return selectedName in SCENARIOS ? selectedName : DEFAULT_SCENARIO_NAME;
 }
 

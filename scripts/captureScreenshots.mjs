@@ -59,8 +59,9 @@ const { baseUrl, stopServer } = await servePreview();
 await Promise.all(
   Array.from({ length: availableParallelism() }, async () => {
     const browser = await chromium.launch({ executablePath: findChromium() });
-    while (pendingCaptures.length > 0)
+    while (pendingCaptures.length > 0) {
       await captureScreenshot(browser, baseUrl, pendingCaptures.shift());
+    }
     await browser.close();
   }),
 );

@@ -7,11 +7,11 @@ const hasDisplay =
   process.platform !== 'linux' || Boolean(process.env.DISPLAY ?? process.env.WAYLAND_DISPLAY);
 
 const environment = {
-  ...process.env,
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   // Without a display, the CLI would still download the desktop DevTools app.
   ...(!hasDisplay && { EXPO_UNSTABLE_HEADLESS: '1' }),
+  ...process.env,
 };
 
 const server = spawn(process.execPath, [expoCliPath, 'start', 'dev', ...process.argv.slice(2)], {

@@ -55,6 +55,12 @@ function checkPrivacy({ manifest, application, appDirectory }) {
 
   assert.equal(application.$['android:allowBackup'], 'false', 'Expected allowBackup="false"');
   assertFileExcludes(path.join(appDirectory, 'build.gradle'), 'google-services');
+
+  const imageProvider = getElement(
+    application.provider,
+    'com.reactnativeandroidwidget.RNWidgetImageProvider',
+  );
+  assert.equal(imageProvider.$['android:exported'], 'false', 'Expected private widget images');
 }
 
 function checkNotifications({ manifest, mainDirectory }) {

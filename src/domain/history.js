@@ -6,7 +6,10 @@ import { formatClockTime, formatElapsedTime } from './format';
 import { countSteps, getElapsedSec } from './sessionQueries';
 import { parseTimestamp } from './time';
 
-export const OUTCOME_LABELS = { finished: 'Finished', endedEarly: 'Ended early — still counts' };
+export const SESSION_STATE_LABELS = {
+  finished: 'Finished',
+  endedEarly: 'Ended early — still counts',
+};
 
 /**
  * Returns the ended sessions, newest first. `changesById` maps an id to the session that replaces

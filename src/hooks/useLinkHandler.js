@@ -16,6 +16,7 @@ export function useLinkHandler() {
   useEffect(() => {
     function handleLink(url) {
       const { type, routineId } = parseLink(url);
+      // A malformed link has no routineId, so it gets the toast for a missing routine.
       if (type === 'run' || type === 'malformed') launchRoutine(routineId);
 
       const { activeSession, finishedSession } = stores.session.getState();

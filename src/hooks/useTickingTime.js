@@ -1,6 +1,7 @@
 import { useEffect, useReducer } from 'react';
 
-import { useDeviceStore, useServices, useStores } from './useAppContext';
+import { useServices, useStores } from './useAppContext';
+import { useCurrentTime } from './useCurrentTime';
 import { useIsVisible } from './useIsVisible';
 
 /** A tick that is this far from its due time means that the clock changed or JavaScript stalled. */
@@ -15,8 +16,7 @@ export function useTickingTime(intervalMs, anchorMs) {
   const stores = useStores();
   const isVisible = useIsVisible();
   const [, forceRender] = useReducer((renderCount) => renderCount + 1, 0);
-  useDeviceStore((state) => state.clockRevision);
-  const nowMs = clock.getNowMs();
+  const nowMs = useCurrentTime();
 
   useEffect(() => {
     if (!isVisible || anchorMs === null) return undefined;

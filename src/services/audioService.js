@@ -6,6 +6,7 @@ import { CHIME_SOUNDS } from '../assets/chimes';
 const AUDIO_MODE = { playsInSilentMode: false, interruptionMode: 'mixWithOthers' };
 
 const playersBySoundName = new Map();
+let isAudioModeSet = false;
 
 function getPlayer(chimePackId, cue) {
   const soundName = `${chimePackId}_${cue}`;
@@ -16,7 +17,10 @@ function getPlayer(chimePackId, cue) {
 }
 
 async function playChime({ chimePackId, cue, volume }) {
-  await setAudioModeAsync(AUDIO_MODE);
+  // Set once, because on Android each call also resets the phone's audio routing.
+  if (!isAudioModeSet) await setAudioModeAsync(AUDIO_MODE);
+  isAudioModeSet = true;
+
   const player = getPlayer(chimePackId, cue);
   player.volume = volume;
   // A finished player stays at its end.

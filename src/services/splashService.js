@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 
 export const splashService = {
-  keepVisible: () => SplashScreen.preventAutoHideAsync(),
+  preventAutoHide: () => SplashScreen.preventAutoHideAsync(),
   hideSplash: () => SplashScreen.hide(),
 };

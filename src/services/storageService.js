@@ -23,7 +23,9 @@ function splitText(text) {
 
 async function listChunkKeys(key) {
   const storedKeys = await AsyncStorage.getAllKeys();
-  const extraCount = storedKeys.filter((item) => item.startsWith(key + CHUNK_SEPARATOR)).length;
+  const extraCount = storedKeys.filter((storedKey) =>
+    storedKey.startsWith(key + CHUNK_SEPARATOR),
+  ).length;
   return Array.from({ length: extraCount + 1 }, (_, index) => getChunkKey(key, index));
 }
 

@@ -8,15 +8,16 @@ import { getMonthKey, STORAGE_KEYS } from '../domain/storageKeys';
 import { logError } from '../utils/logError';
 import { selectSavedCollections } from './routineStore';
 
-/** Resolves with the result of parseBackup, or with the issue 'tooLarge' or 'unreadable'. */
-async function readBackupFile(file) {
-  if (file.sizeBytes > MAX_BACKUP_BYTES) return { issue: 'tooLarge' };
-
+/** Resolves with parseBackup's result, the issue 'tooLarge' or 'unreadable', or null on cancel. */
+async function pickBackupFile(files) {
   try {
+    const file = await files.pickFile();
+    if (!file) return null;
+    if (file.sizeBytes > MAX_BACKUP_BYTES) return { issue: 'tooLarge' };
     return parseBackup(await file.readText());
   } catch (error) {
     // iOS also rejects a file that it cannot decode as text, such as a photo.
-    logError('readBackupFile', error);
+    logError('pickBackupFile', error);
     return { issue: 'unreadable' };
   }
 }
@@ -104,15 +105,12 @@ export function createBackupStore(stores, { clock, files }) {
 
       importBackup: () =>
         runOperation('import', async () => {
-          const file = await files.pickFile();
-          if (!file) return null;
-
-          const { backup, ...rejection } = await readBackupFile(file);
-          if (!backup) return rejection;
+          const result = await pickBackupFile(files);
+          if (!result?.backup) return result;
 
           // A pending undo could refer to a record that the import replaces.
           stores.toast.getState().dismissToast();
-          return mergeBackup(backup);
+          return mergeBackup(result.backup);
         }),
     };
   });

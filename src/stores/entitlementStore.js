@@ -63,8 +63,9 @@ export function createEntitlementStore(stores, { billing, clock }) {
           // A purchase that completed during the request is newer than this answer.
           if (get().entitlement === cachedEntitlement) get().applyEntitlement(entitlement);
         } catch (error) {
-          if (error.code !== BILLING_ERROR_CODES.STORE_UNAVAILABLE)
+          if (error.code !== BILLING_ERROR_CODES.STORE_UNAVAILABLE) {
             logError('getEntitlement', error);
+          }
         }
       },
 

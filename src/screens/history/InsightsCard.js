@@ -47,7 +47,8 @@ export default function InsightsCard({ sessions }) {
   const uses24HourClock = useDeviceStore((state) => state.uses24HourClock);
   const [isExpanded, setIsExpanded] = useState(false);
   const recentSessions = useMemo(() => selectInsightSessions(sessions), [sessions]);
-  // Subscribed only while visible, so that typing in Editor recomputes nothing here.
+  // This selector only triggers renders, and only while visible, so that typing in Editor
+  // recomputes nothing here. getState supplies the values.
   useRoutineStore((state) => isVisible && state);
 
   const { routines, steps, updateStep } = stores.routines.getState();

@@ -10,14 +10,18 @@ import {
   MaterialTile,
   TextPair,
 } from '../../components/ui';
-import { formatSessionStart, formatSessionSummary, OUTCOME_LABELS } from '../../domain/history';
+import {
+  formatSessionStart,
+  formatSessionSummary,
+  SESSION_STATE_LABELS,
+} from '../../domain/history';
 import { useDeviceStore } from '../../hooks/useAppContext';
 
 /** With `onOpen`, the card is a button that calls `onOpen(session)`. */
 function SessionCard({ session, todayMs, onOpen }) {
   const uses24HourClock = useDeviceStore((state) => state.uses24HourClock);
   const startText = formatSessionStart(session, todayMs, uses24HourClock);
-  const outcome = OUTCOME_LABELS[session.state];
+  const outcome = SESSION_STATE_LABELS[session.state];
   const summary = formatSessionSummary(session);
   const buttonProps = onOpen && {
     'aria-label': [session.routineNameSnapshot, startText, outcome, summary].join(', '),

@@ -39,7 +39,7 @@ export default function PlayerScreen({ navigation }) {
   };
 
   return (
-    <View onAccessibilityEscape={navigation.goBack} style={styles.screen}>
+    <View collapsable={false} onAccessibilityEscape={navigation.goBack} style={styles.screen}>
       <SessionLiquid session={session} />
       <View style={[styles.content, safeAreaStyle]}>
         {isSessionActive(session) ? (

@@ -33,13 +33,13 @@ export default function BackupScreen({ navigation }) {
 
   useEffect(() => clearResult, [clearResult]);
 
-  function revealResult() {
+  function scrollToResult() {
     if (result) scrollViewRef.current.scrollToEnd();
   }
 
   return (
     <Screen title="Backup" onBack={navigation.goBack}>
-      <ScreenScrollView ref={scrollViewRef} onContentSizeChange={revealResult}>
+      <ScreenScrollView ref={scrollViewRef} onContentSizeChange={scrollToResult}>
         <Card>
           <View style={styles.summary}>
             <IconCircle icon={ShareIcon} variant="soft" />

@@ -12,8 +12,9 @@ const IMPORT_ISSUE_CAUSES = {
 };
 
 function formatIssue({ issue, issuePath }) {
-  if (issue === 'exportError')
-    return 'The backup couldn’t be created. Check your phone’s free space and try again.';
+  if (issue === 'exportError') {
+    return 'The backup couldn’t be created. Your history couldn’t be read, or your phone is out of space.';
+  }
 
   const cause =
     IMPORT_ISSUE_CAUSES[issue] ?? `That backup has a value that isn’t valid, at ${issuePath}.`;
