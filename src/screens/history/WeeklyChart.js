@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT + 4, overflow: 'hidden' },
   count: { marginBottom: 3 },
   labels: { flexDirection: 'row', marginTop: 2 },
-  label: { flex: 1 },
+  label: { flex: 1, paddingHorizontal: 3 },
 });

@@ -110,6 +110,14 @@ test('a file that cannot be read is reported', async () => {
   expect(screen.getByText(/^That file couldn’t be read/)).toBeOnTheScreen();
 });
 
+test('a picker error is not blamed on the history', async () => {
+  jest.spyOn(services.files, 'pickFile').mockRejectedValue(new Error('EIO'));
+
+  await pressButtons('Import backup');
+
+  expect(screen.getByText(/^That file couldn’t be read/)).toBeOnTheScreen();
+});
+
 test('a failing storage read during import is not blamed on the file', async () => {
   await importText(BACKUP_TEXT);
   services.storage.unreadableKeys = ['sessions:2026-12'];
